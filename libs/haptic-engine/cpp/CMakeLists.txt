@@ -18,8 +18,8 @@ target_include_directories(tunefelt_core SYSTEM PRIVATE "${PFFFT_DIRECTORY}")
 # and x86 give the same result. Without errno, square roots compile to vector instructions.
 target_compile_options(tunefelt_core PRIVATE -O2 -ffp-contract=off -fno-math-errno -Wall -Wextra)
 
-file(GLOB CLI_SOURCES CONFIGURE_DEPENDS cli/*.cpp)
-if(TUNEFELT_BUILD_CLI AND CLI_SOURCES)
+if(TUNEFELT_BUILD_CLI)
+  file(GLOB CLI_SOURCES CONFIGURE_DEPENDS cli/*.cpp)
   add_executable(tunefelt-analyse ${CLI_SOURCES})
   target_link_libraries(tunefelt-analyse PRIVATE tunefelt_core)
   target_compile_options(tunefelt-analyse PRIVATE -Wall -Wextra)

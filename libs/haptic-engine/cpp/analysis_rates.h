@@ -1,9 +1,16 @@
 #pragma once
 
+#include <cstdint>
+
 namespace tunefelt {
 
-// Every stage after the input stage reads mono samples at this rate.
+inline constexpr std::int64_t kMicrosecondsPerSecond = 1'000'000;
+
+// The melody and transient stages read mono samples at this rate.
 inline constexpr int kAnalysisSampleRateHz = 16000;
+
+// The bass stage reads samples at this rate.
+inline constexpr int kBassSampleRateHz = 1000;
 
 // Frame n of every curve describes the time n * kFrameDurationMs.
 inline constexpr int kFrameRateHz = 100;

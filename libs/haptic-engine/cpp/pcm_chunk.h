@@ -5,6 +5,10 @@
 
 namespace tunefelt {
 
+inline constexpr int kMinSampleRateHz = 1000;
+inline constexpr int kMaxSampleRateHz = 768'000;
+inline constexpr int kMaxChannelCount = 64;
+
 // Decoded audio. The sample rate and the channel count may change from one chunk to the next.
 struct PcmChunk {
   // Interleaved, nominally in [-1, 1]. The size is a multiple of channelCount.
