@@ -1,0 +1,3 @@
+export interface DesktopPairing {
+  requestLocalNetworkPermission(): Promise<boolean>;
+}

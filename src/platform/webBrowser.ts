@@ -1,0 +1,3 @@
+export interface WebBrowser {
+  clearBrowsingData(): Promise<void>;
+}
