@@ -1,0 +1,17 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {StatusBar, useColorScheme} from 'react-native';
+import {useSetting} from '@/hooks/useSetting';
+import {themes, ThemeContext} from '@/theme/ThemeContext';
+
+export function AppThemeProvider({children}: PropsWithChildren): ReactElement {
+  const [themeSetting] = useSetting('theme');
+  const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme =
+    themes[themeSetting === 'auto' ? systemThemeName : themeSetting];
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}

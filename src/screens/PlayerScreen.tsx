@@ -1,0 +1,11 @@
+import type {ReactElement} from 'react';
+import {ScreenContainer} from '@/components/ui/ScreenContainer';
+import {TabHeader} from '@/components/ui/TabHeader';
+
+export function PlayerScreen(): ReactElement {
+  return (
+    <ScreenContainer>
+      <TabHeader title="Player" />
+    </ScreenContainer>
+  );
+}

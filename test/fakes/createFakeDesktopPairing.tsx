@@ -1,0 +1,3 @@
+export function createFakeDesktopPairing() {
+  return {requestLocalNetworkPermission: jest.fn(async () => true)};
+}

@@ -1,0 +1,14 @@
+export function createFakeStorageServices() {
+  const values = new Map();
+  return {
+    keyValueStorage: {
+      getItem: async key => values.get(key) ?? null,
+      setItem: async (key, value) => {
+        values.set(key, value);
+      },
+      removeItem: async key => {
+        values.delete(key);
+      },
+    },
+  };
+}

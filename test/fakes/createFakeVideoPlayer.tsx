@@ -1,0 +1,3 @@
+export function createFakeVideoPlayer() {
+  return {VideoView: () => null};
+}

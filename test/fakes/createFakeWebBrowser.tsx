@@ -1,0 +1,3 @@
+export function createFakeWebBrowser() {
+  return {clearBrowsingData: jest.fn(async () => {})};
+}
