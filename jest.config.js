@@ -13,6 +13,6 @@ module.exports = {
   testTimeout: 120000,
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation/|@shopify/flash-list/|qr/)',
+    'node_modules/(?!@?react-native|@react-navigation/|@shopify/flash-list/|qr/|subsrt-ts/)',
   ],
 };
