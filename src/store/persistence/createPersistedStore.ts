@@ -1,34 +1,89 @@
-import {createJSONStorage, persist} from 'zustand/middleware';
+import {persist, type StorageValue} from 'zustand/middleware';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {KeyValueStorage} from '@/platform/keyValueStorage';
+import type {ReadonlyStore} from '@/types/subscription';
+import {
+  loadStoredState,
+  type LoadProblem,
+  type StoredStateFormat,
+} from './loadStoredState';
 
-export interface PersistedStore<State> extends StoreApi<State> {
+/** `writeFailed` means that the latest state exists only in memory. */
+export type PersistenceProblem = LoadProblem | 'writeFailed';
+
+interface PersistenceStatus {
+  problem: PersistenceProblem | null;
+}
+
+export interface Persistence {
+  persistenceStatus: ReadonlyStore<PersistenceStatus>;
   hydrateState(): Promise<void>;
+  /** Waits for pending writes and retries a failed one. It never rejects. */
+  flushState(): Promise<void>;
 }
 
-interface PersistedStoreOptions<State> {
-  storage: KeyValueStorage;
-  key: string;
-  version: number;
+export interface PersistedStore<State> extends StoreApi<State>, Persistence {}
+
+interface PersistedStoreOptions<State> extends StoredStateFormat<State> {
   initialState: State;
-  /** Validates the stored value and throws when it is damaged. */
-  parseState(storedState: unknown): State;
 }
 
+/** Writes are sequential, and changes made during a write are coalesced into the next one. */
 export function createPersistedStore<State>(
   options: PersistedStoreOptions<State>,
 ): PersistedStore<State> {
+  const {storage, key, version, initialState} = options;
+  const persistenceStatus = createStore<PersistenceStatus>(() => ({
+    problem: null,
+  }));
+  let unsavedValue: StorageValue<State> | null = null;
+  let lastWrite = Promise.resolve();
+
+  async function readValue(): Promise<StorageValue<State> | null> {
+    const {state, problem = null} = await loadStoredState(options);
+    persistenceStatus.setState({problem});
+    return state === undefined ? null : {state, version};
+  }
+
+  async function writeUnsavedValue(): Promise<void> {
+    const value = unsavedValue;
+    if (!value || persistenceStatus.getState().problem === 'unreadable') {
+      return;
+    }
+    unsavedValue = null;
+    try {
+      await storage.setItem(key, JSON.stringify(value));
+      persistenceStatus.setState({problem: null});
+    } catch {
+      unsavedValue ??= value;
+      persistenceStatus.setState({problem: 'writeFailed'});
+    }
+  }
+
+  function flushState(): Promise<void> {
+    lastWrite = lastWrite.then(writeUnsavedValue);
+    return lastWrite;
+  }
+
   const store = createStore<State>()(
-    persist(() => options.initialState, {
-      name: options.key,
-      version: options.version,
-      storage: createJSONStorage(() => options.storage),
+    persist(() => initialState, {
+      name: key,
+      version,
       skipHydration: true,
-      merge: (storedState, currentState) =>
-        storedState === undefined
-          ? currentState
-          : options.parseState(storedState),
+      storage: {
+        getItem: readValue,
+        setItem: (_key, value) => {
+          unsavedValue = value;
+          flushState();
+        },
+        removeItem: () => storage.removeItem(key),
+      },
     }),
   );
-  return {...store, hydrateState: async () => store.persist.rehydrate()};
+
+  return {
+    ...store,
+    persistenceStatus,
+    hydrateState: async () => store.persist.rehydrate(),
+    flushState,
+  };
 }
