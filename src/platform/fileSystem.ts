@@ -13,9 +13,9 @@ export interface FileSystem {
   createDirectory(uri: string): Promise<void>;
   /** Resolves with an empty list when the directory does not exist. */
   listDirectory(uri: string): Promise<DirectoryEntry[]>;
-  /** Resolves with null when the file does not exist. */
+  /** Resolves with null when the file does not exist, and for a `content://` URI. */
   getFileSize(uri: string): Promise<number | null>;
-  /** The result is shorter than `length` at the end of the file. */
+  /** `position` must be inside the file. The result is shorter than `length` at its end. */
   readBytes(uri: string, position: number, length: number): Promise<Uint8Array>;
   readText(uri: string): Promise<string>;
   writeText(uri: string, text: string): Promise<void>;
