@@ -1,0 +1,95 @@
+import {useImperativeHandle, useMemo, useRef, type ReactElement} from 'react';
+import Video, {
+  SelectedTrackType,
+  type SelectedTrack,
+  type VideoRef,
+} from 'react-native-video';
+import type {VideoViewProps} from '@/platform/videoView';
+
+const POSITION_INTERVAL_MS = 50;
+
+/** The app draws captions itself, from the reported cues. */
+const HIDDEN_SUBTITLE_STYLE = {opacity: 0};
+
+export function NativeVideoView({
+  ref,
+  uri,
+  isPaused,
+  isMuted,
+  rate,
+  textTrackIndex,
+  style,
+  onLoad,
+  onPosition,
+  onSeekComplete,
+  onBufferingChange,
+  onTextCue,
+  onInterruption,
+  onEnd,
+  onError,
+}: VideoViewProps): ReactElement {
+  const videoRef = useRef<VideoRef>(null);
+  const source = useMemo(() => ({uri}), [uri]);
+  const selectedTextTrack = useMemo<SelectedTrack>(
+    () =>
+      textTrackIndex === null
+        ? {type: SelectedTrackType.DISABLED}
+        : {type: SelectedTrackType.INDEX, value: textTrackIndex},
+    [textTrackIndex],
+  );
+
+  useImperativeHandle(
+    ref,
+    () => ({seekTo: positionMs => videoRef.current?.seek(positionMs / 1000)}),
+    [],
+  );
+
+  return (
+    <Video
+      ref={videoRef}
+      source={source}
+      style={style}
+      resizeMode="contain"
+      paused={isPaused}
+      muted={isMuted}
+      rate={rate}
+      selectedTextTrack={selectedTextTrack}
+      subtitleStyle={HIDDEN_SUBTITLE_STYLE}
+      progressUpdateInterval={POSITION_INTERVAL_MS}
+      // iOS cannot read the switch, so the output indicator is right only if it has no effect.
+      ignoreSilentSwitch="ignore"
+      automaticallyWaitsToMinimizeStalling={false}
+      preventsDisplaySleepDuringVideoPlayback={false}
+      onLoad={({duration, textTracks}) =>
+        onLoad({
+          durationMs: duration * 1000,
+          textTracks: textTracks.map(({index, title, language}) => ({
+            index,
+            title: title || undefined,
+            language: language || undefined,
+          })),
+        })
+      }
+      onProgress={({currentTime, capturedAtMs}) =>
+        onPosition({positionMs: currentTime * 1000, capturedAtMs})
+      }
+      onSeek={() => onSeekComplete()}
+      onBuffer={({isBuffering}) => onBufferingChange(isBuffering)}
+      onTextTrackDataChanged={({subtitleTracks}) => onTextCue(subtitleTracks)}
+      onAudioBecomingNoisy={() => onInterruption()}
+      onAudioFocusChanged={({hasAudioFocus}) => {
+        if (!hasAudioFocus) {
+          onInterruption();
+        }
+      }}
+      onEnd={() => onEnd()}
+      onError={({error}) =>
+        onError(
+          new Error(
+            `Playback of ${uri} failed: ${error.errorString ?? error.localizedDescription}`,
+          ),
+        )
+      }
+    />
+  );
+}
