@@ -1,0 +1,37 @@
+import {z} from 'zod';
+import type {KeyValueStorage} from '@/platform/keyValueStorage';
+import {
+  createPersistedStore,
+  type PersistedStore,
+} from './persistence/createPersistedStore';
+
+export const MAX_BOOKMARK_TITLE_LENGTH = 120;
+
+const bookmarkSchema = z.object({
+  id: z.string(),
+  url: z.string(),
+  title: z.string(),
+  /** ISO 8601 date and time. */
+  createdAt: z.string(),
+});
+
+const bookmarkStateSchema = z.object({
+  /** Newest first. */
+  bookmarks: z.array(bookmarkSchema),
+});
+
+export type Bookmark = z.infer<typeof bookmarkSchema>;
+
+export type BookmarkState = z.infer<typeof bookmarkStateSchema>;
+
+export function createBookmarkStore(
+  storage: KeyValueStorage,
+): PersistedStore<BookmarkState> {
+  return createPersistedStore<BookmarkState>({
+    storage,
+    key: 'bookmarks',
+    version: 1,
+    initialState: {bookmarks: []},
+    parseState: storedState => bookmarkStateSchema.parse(storedState),
+  });
+}
