@@ -10,6 +10,8 @@ export interface EmbeddedTextTrack {
 export interface LoadedMedia {
   durationMs: number;
   textTracks: EmbeddedTextTrack[];
+  /** Width divided by height of the picture as displayed, after rotation. Absent without a picture. */
+  aspectRatio?: number;
 }
 
 export interface VideoViewHandle {

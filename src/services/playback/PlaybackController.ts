@@ -14,6 +14,7 @@ export const SKIP_INTERVAL_MS = 10_000;
 export const SEEK_TIMEOUT_MS = 1000;
 // A position in this range after the seek target shows that playback has resumed there.
 const RESUMED_RANGE_MS = {minimum: 5, maximum: 300};
+const DEFAULT_ASPECT_RATIO = 16 / 9;
 
 export type PlaybackStatus = 'paused' | 'playing' | 'ended' | 'failed';
 
@@ -26,6 +27,7 @@ export interface PlaybackState {
   rate: number;
   durationMs: number;
   textTracks: EmbeddedTextTrack[];
+  aspectRatio: number;
   /** Each attempt needs a new video view. */
   loadAttempt: number;
 }
@@ -66,6 +68,7 @@ export class PlaybackController {
       rate: 1,
       durationMs: options.durationMs,
       textTracks: [],
+      aspectRatio: DEFAULT_ASPECT_RATIO,
       loadAttempt: 0,
     }));
     this.state = this.store;
@@ -160,11 +163,12 @@ export class PlaybackController {
     this.view = view;
   }
 
-  handleLoad({durationMs, textTracks}: LoadedMedia): void {
+  handleLoad({durationMs, textTracks, aspectRatio}: LoadedMedia): void {
     const previousState = this.store.getState();
     this.store.setState({
       isLoaded: true,
       textTracks,
+      aspectRatio: aspectRatio ?? DEFAULT_ASPECT_RATIO,
       // Some containers state no duration.
       durationMs:
         Number.isFinite(durationMs) && durationMs > 0

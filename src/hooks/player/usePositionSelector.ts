@@ -1,0 +1,21 @@
+import {useEffect, useState} from 'react';
+import type {MediaClock} from '@/haptics/MediaClock';
+import {subscribeToPosition} from '@/services/playback/subscribeToPosition';
+
+const POLL_INTERVAL_MS = 50;
+
+/** Re-renders only when the result of `selectValue` changes. Pass a stable function. */
+export function usePositionSelector<Value extends string | number>(
+  clock: MediaClock,
+  selectValue: (positionMs: number) => Value,
+): Value {
+  const [value, setValue] = useState(() => selectValue(clock.getPositionMs()));
+  useEffect(
+    () =>
+      subscribeToPosition(clock, POLL_INTERVAL_MS, positionMs =>
+        setValue(selectValue(positionMs)),
+      ),
+    [clock, selectValue],
+  );
+  return value;
+}
