@@ -45,7 +45,7 @@ export class ClockOffsetEstimator {
   }
 
   /** Returns null before the first round trip. */
-  convertToPhoneTime(hostTimeMs: number): number | null {
-    return this.offsetMs === null ? null : hostTimeMs - this.offsetMs;
+  getOffsetMs(): number | null {
+    return this.offsetMs;
   }
 }

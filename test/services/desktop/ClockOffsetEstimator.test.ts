@@ -10,11 +10,11 @@ function estimateOffset(roundTrips) {
       receivedAtMs: sentAtMs + requestDelayMs + replyDelayMs,
     });
   });
-  return -estimator.convertToPhoneTime(0);
+  return estimator.getOffsetMs();
 }
 
 it('has no estimate before the first round trip', () => {
-  expect(new ClockOffsetEstimator().convertToPhoneTime(0)).toBeNull();
+  expect(new ClockOffsetEstimator().getOffsetMs()).toBeNull();
 });
 
 it('is exact after one symmetric round trip', () => {
