@@ -1,9 +1,12 @@
-/**
- * @format
- */
-
 import {AppRegistry} from 'react-native';
-import App from './App';
+import {createNativePlatform} from '@/native/createNativePlatform';
+import {App} from './App';
 import {name as appName} from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+const platform = createNativePlatform();
+
+function PhoneApp() {
+  return <App platform={platform} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -128,6 +128,8 @@ export function BrowserVideoView({
         onLoadedMetadata={({currentTarget}) =>
           callbacks.onLoad({
             durationMs: currentTarget.duration * 1000,
+            aspectRatio:
+              currentTarget.videoWidth / currentTarget.videoHeight || undefined,
             textTracks: [],
           })
         }

@@ -7,11 +7,13 @@ import type {
 } from '@/platform/PlatformServices';
 import type {ReadonlyStore} from '@/types/subscription';
 import {BrowserVideoView} from './BrowserVideoView';
+import {createBrowserDesktopPairing} from './desktop/createBrowserDesktopPairing';
 import {createBrowserHapticEngine} from './haptics/createBrowserHapticEngine';
 import type {EngineCallLog} from './haptics/EngineCallLog';
 import type {SimulatedDevice} from './simulatedDevice';
 import {createBrowserFilePickers} from './storage/createBrowserFilePickers';
 import {createBrowserFileSystem} from './storage/createBrowserFileSystem';
+import {createIframeWebBrowser} from './web/createIframeWebBrowser';
 
 function getAssetUri(name: BundledAssetName): string {
   return `/sample/${name}`;
@@ -68,8 +70,8 @@ export function createBrowserPlatform(
     operatingSystem: engineKind === 'layered' ? 'ios' : 'android',
     hapticEngine: createBrowserHapticEngine(device, callLog),
     VideoView: BrowserVideoView,
-    webBrowser: {clearBrowsingData: async () => {}},
-    desktopPairing: {requestLocalNetworkPermission: async () => true},
+    webBrowser: createIframeWebBrowser(),
+    desktopPairing: createBrowserDesktopPairing(device),
     filePickers: createBrowserFilePickers(),
     fileSystem: createBrowserFileSystem(device),
     bundledAssets: {

@@ -7,6 +7,7 @@ import {bundleMediaWorker} from '../../libs/haptic-engine/web/browser/bundleMedi
 import {MEDIA_WORKER_PATH} from '../../libs/haptic-engine/web/browser/workerMessages';
 import {bundleScript} from '../../scripts/bundleScript';
 import {STORAGE_WORKER_PATH} from '../storage/storagePaths';
+import {createWebProxyMiddleware} from '../web/createWebProxyMiddleware';
 import {BUNDLE_PATH, PREVIEW_HTML} from './previewPage';
 
 const HOST = '127.0.0.1';
@@ -44,6 +45,7 @@ async function createMiddleware(): Promise<Middleware[]> {
     'node_modules/@react-native-vector-icons/feather',
   ];
   return [
+    createWebProxyMiddleware(),
     serveText('/', 'text/html', PREVIEW_HTML),
     serveText(MEDIA_WORKER_PATH, 'text/javascript', await bundleMediaWorker()),
     serveText(

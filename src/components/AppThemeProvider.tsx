@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {StatusBar, useColorScheme} from 'react-native';
+import {useColorScheme} from 'react-native';
 import {useSetting} from '@/hooks/useSetting';
 import {themes, ThemeContext} from '@/theme/ThemeContext';
 
@@ -8,10 +8,5 @@ export function AppThemeProvider({children}: PropsWithChildren): ReactElement {
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme =
     themes[themeSetting === 'auto' ? systemThemeName : themeSetting];
-  return (
-    <ThemeContext value={theme}>
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      {children}
-    </ThemeContext>
-  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

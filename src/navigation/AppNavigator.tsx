@@ -30,6 +30,7 @@ export function AppNavigator(): ReactElement {
         screenOptions={{
           headerShown: false,
           orientation: 'portrait_up',
+          statusBarStyle: isDark ? 'light' : 'dark',
           // From iOS 26 a swipe anywhere goes back by default, which conflicts with sliders.
           fullScreenGestureEnabled: false,
         }}>
@@ -52,6 +53,7 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen
               name="DesktopSession"
               component={DesktopSessionScreen}
+              options={{gestureEnabled: false}}
             />
           </>
         )}
