@@ -1,15 +1,33 @@
 import {useImperativeHandle, useMemo, useRef, type ReactElement} from 'react';
 import Video, {
   SelectedTrackType,
+  type OnLoadData,
   type SelectedTrack,
   type VideoRef,
 } from 'react-native-video';
-import type {VideoViewProps} from '@/platform/videoView';
+import type {LoadedMedia, VideoViewProps} from '@/platform/videoView';
 
 const POSITION_INTERVAL_MS = 50;
 
 /** The app draws captions itself, from the reported cues. */
 const HIDDEN_SUBTITLE_STYLE = {opacity: 0};
+
+function convertLoadData({
+  duration,
+  naturalSize: {width, height},
+  textTracks,
+}: OnLoadData): LoadedMedia {
+  return {
+    // ExoPlayer reports an unknown duration as a negative number.
+    durationMs: Math.max(0, duration * 1000),
+    aspectRatio: width > 0 && height > 0 ? width / height : undefined,
+    textTracks: textTracks.map(({index, title, language}) => ({
+      index,
+      title: title || undefined,
+      language: language || undefined,
+    })),
+  };
+}
 
 export function NativeVideoView({
   ref,
@@ -60,16 +78,7 @@ export function NativeVideoView({
       ignoreSilentSwitch="ignore"
       automaticallyWaitsToMinimizeStalling={false}
       preventsDisplaySleepDuringVideoPlayback={false}
-      onLoad={({duration, textTracks}) =>
-        onLoad({
-          durationMs: duration * 1000,
-          textTracks: textTracks.map(({index, title, language}) => ({
-            index,
-            title: title || undefined,
-            language: language || undefined,
-          })),
-        })
-      }
+      onLoad={data => onLoad(convertLoadData(data))}
       onProgress={({currentTime, capturedAtMs}) =>
         onPosition({positionMs: currentTime * 1000, capturedAtMs})
       }
