@@ -4,6 +4,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
+import {useStorageMonitor} from '@/hooks/library/useStorageMonitor';
 import {AppStoresContext} from '@/hooks/useAppStores';
 import {usePlatform} from '@/platform/PlatformContext';
 import {createAppStores, type AppStores} from '@/store/createAppStores';
@@ -12,6 +13,7 @@ import {createAppStores, type AppStores} from '@/store/createAppStores';
 export function AppStoresProvider({children}: PropsWithChildren): ReactNode {
   const platform = usePlatform();
   const [stores, setStores] = useState<AppStores | null>(null);
+  useStorageMonitor(stores);
 
   useEffect(() => {
     createAppStores(platform).then(setStores);
