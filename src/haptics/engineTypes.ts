@@ -24,6 +24,10 @@ export interface ContinuousEvent {
    * At least two points; the first is at offset 0 and the last ends the event.
    * `layered` and `envelope` engines ramp linearly between points. A `waveform`
    * engine holds each point's intensity until the next point.
+   *
+   * Offsets are whole, strictly increasing milliseconds. An `envelope` event starts and ends
+   * at intensity 0 and is within the `EnvelopeLimits`. A `waveform` intensity is the amplitude
+   * divided by 255. The response curve has been applied in every case.
    */
   points: ControlPoint[];
 }

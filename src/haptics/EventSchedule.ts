@@ -1,0 +1,169 @@
+import type {EngineInfo, HapticEvent} from './engineTypes';
+import type {Cursors, EventBuilder} from './events/builderTypes';
+import {createEventBuilder} from './events/createEventBuilder';
+import type {MediaClock} from './MediaClock';
+import {computeGains, filterTaps, type MixSettings} from './mixing';
+import type {Tap, TimelineFrames} from './timelineTypes';
+
+export const LOOKAHEAD_MS = 200;
+// A tap is dropped once its sound is this far in the past.
+const MAX_TAP_LATENESS_MS = 30;
+
+export interface EventSink {
+  getEngineInfo(): EngineInfo;
+  play(events: HapticEvent[]): boolean;
+  stop(): void;
+}
+
+interface Submission {
+  /** The playhead minus `performance.now()`. Only a correction of the clock changes it. */
+  playheadOffsetMs: number;
+  /** The range of playback time whose taps were submitted. */
+  tapsFromMs: number;
+  tapsUntilMs: number;
+  /** The playback time at which its last event has ended. */
+  endMs: number;
+}
+
+/**
+ * The events submitted between one start and the next `stop` call, at one playback rate and
+ * output offset. Its playhead is the playback time that an event with no delay represents.
+ */
+export class EventSchedule {
+  private readonly engine: EventSink;
+  private readonly clock: MediaClock;
+  private readonly builder: EventBuilder;
+  private readonly rate: number;
+  private readonly startLatencyMs: number;
+  /** How far the playhead is ahead of the clock. */
+  private readonly leadMs: number;
+  private cursors: Cursors;
+  private submissions: Submission[] = [];
+
+  /** Taps before `firstTapPositionMs`, a media time, have been played by an earlier schedule. */
+  constructor(
+    engine: EventSink,
+    clock: MediaClock,
+    outputOffsetMs: number,
+    firstTapPositionMs?: number,
+  ) {
+    const engineInfo = engine.getEngineInfo();
+    this.engine = engine;
+    this.clock = clock;
+    this.builder = createEventBuilder(engineInfo);
+    this.rate = clock.getRate();
+    this.startLatencyMs = engineInfo.startLatencyMs;
+    this.leadMs = engineInfo.startLatencyMs - outputOffsetMs;
+
+    // With an output offset the playhead starts before the anchor, where nothing is heard.
+    const startMs = Math.max(
+      clock.getAnchorPositionMs() / this.rate,
+      this.getTapDeadlineMs(this.getPlayheadMs(performance.now())),
+    );
+    this.cursors = {
+      main: startMs,
+      bass: startMs,
+      taps:
+        firstTapPositionMs === undefined
+          ? startMs
+          : firstTapPositionMs / this.rate,
+    };
+  }
+
+  /** Submits the events that start within `LOOKAHEAD_MS`. A refusal leaves the schedule unchanged. */
+  submitDueEvents(
+    frames: TimelineFrames,
+    settings: MixSettings,
+  ): {isRefused: boolean; droppedTapCount: number} {
+    const playheadMs = this.getPlayheadMs(performance.now());
+    const earliestMs = playheadMs + this.builder.attackMs;
+    const deadlineMs = this.getTapDeadlineMs(playheadMs);
+    const taps: Tap[] = [];
+    let droppedTapCount = 0;
+    for (const {timeMs: positionMs, strength, sharpness} of filterTaps(
+      frames.taps,
+      settings.tapFilter,
+    )) {
+      const timeMs = positionMs / this.rate;
+      if (timeMs >= Math.max(this.cursors.taps, deadlineMs)) {
+        taps.push({timeMs: Math.max(timeMs, earliestMs), strength, sharpness});
+      } else if (timeMs >= this.cursors.taps) {
+        droppedTapCount++;
+      }
+    }
+
+    const {events, cursors} = this.builder.buildEvents({
+      frames,
+      rate: this.rate,
+      gains: computeGains(settings),
+      taps,
+      cursors: {
+        main: Math.max(this.cursors.main, earliestMs),
+        bass: Math.max(this.cursors.bass, earliestMs),
+        taps: this.cursors.taps,
+      },
+      untilMs: earliestMs + LOOKAHEAD_MS,
+    });
+
+    // Building takes time, so the delays are measured from a second reading.
+    const nowMs = performance.now();
+    const originMs = this.getPlayheadMs(nowMs);
+    const engineEvents = events.map(({startMs, ...event}) => ({
+      ...event,
+      delayMs: Math.max(0, startMs - originMs),
+    }));
+    if (engineEvents.length > 0 && !this.engine.play(engineEvents)) {
+      return {isRefused: true, droppedTapCount: 0};
+    }
+    if (engineEvents.length > 0) {
+      this.submissions = [
+        ...this.listActiveSubmissions(nowMs),
+        {
+          playheadOffsetMs: originMs - nowMs,
+          tapsFromMs: this.cursors.taps,
+          tapsUntilMs: cursors.taps,
+          endMs: Math.max(cursors.main, cursors.bass),
+        },
+      ];
+    }
+    this.cursors = cursors;
+    return {isRefused: false, droppedTapCount};
+  }
+
+  /** Returns how far the clock has been corrected since the oldest unfinished event was submitted. */
+  measureDriftMs(): number {
+    const nowMs = performance.now();
+    const [oldest] = this.listActiveSubmissions(nowMs);
+    return oldest
+      ? this.getPlayheadMs(nowMs) - (nowMs + oldest.playheadOffsetMs)
+      : 0;
+  }
+
+  /** Stops the engine and returns the media time from which the taps have not been played. */
+  cancel(): number {
+    const nowMs = performance.now();
+    this.engine.stop();
+    const current = this.submissions.find(
+      submission =>
+        nowMs + submission.playheadOffsetMs < submission.tapsUntilMs,
+    );
+    const playedUntilMs = current
+      ? Math.max(current.tapsFromMs, nowMs + current.playheadOffsetMs)
+      : this.cursors.taps;
+    return playedUntilMs * this.rate;
+  }
+
+  private listActiveSubmissions(nowMs: number): Submission[] {
+    return this.submissions.filter(
+      submission => nowMs + submission.playheadOffsetMs < submission.endMs,
+    );
+  }
+
+  private getPlayheadMs(nowMs: number): number {
+    return this.clock.getPositionMs(nowMs) / this.rate + this.leadMs;
+  }
+
+  private getTapDeadlineMs(playheadMs: number): number {
+    return playheadMs - this.startLatencyMs - MAX_TAP_LATENESS_MS;
+  }
+}
