@@ -1,9 +1,9 @@
 import type {EngineInfo, HapticEvent} from './engineTypes';
-import type {Cursors, EventBuilder} from './events/builderTypes';
+import type {BuildResult, Cursors, EventBuilder} from './events/builderTypes';
 import {createEventBuilder} from './events/createEventBuilder';
 import type {MediaClock} from './MediaClock';
 import {computeGains, filterTaps, type MixSettings} from './mixing';
-import type {Tap, TimelineFrames} from './timelineTypes';
+import type {TimelineFrames} from './timelineTypes';
 
 export const LOOKAHEAD_MS = 200;
 // A tap is dropped once its sound is this far in the past.
@@ -13,6 +13,11 @@ export interface EventSink {
   getEngineInfo(): EngineInfo;
   play(events: HapticEvent[]): boolean;
   stop(): void;
+}
+
+interface SubmitResult {
+  status: 'accepted' | 'refused' | 'empty';
+  droppedTapCount: number;
 }
 
 interface Submission {
@@ -70,64 +75,38 @@ export class EventSchedule {
     };
   }
 
-  /** Submits the events that start within `LOOKAHEAD_MS`. A refusal leaves the schedule unchanged. */
-  submitDueEvents(
-    frames: TimelineFrames,
-    settings: MixSettings,
-  ): {isRefused: boolean; droppedTapCount: number} {
+  /** Submits the events that start within `LOOKAHEAD_MS`. Refused events are built again by the next call. */
+  submitDueEvents(frames: TimelineFrames, settings: MixSettings): SubmitResult {
     const playheadMs = this.getPlayheadMs(performance.now());
     const earliestMs = playheadMs + this.builder.attackMs;
-    const deadlineMs = this.getTapDeadlineMs(playheadMs);
-    const taps: Tap[] = [];
-    let droppedTapCount = 0;
-    for (const {timeMs: positionMs, strength, sharpness} of filterTaps(
-      frames.taps,
-      settings.tapFilter,
-    )) {
-      const timeMs = positionMs / this.rate;
-      if (timeMs >= Math.max(this.cursors.taps, deadlineMs)) {
-        taps.push({timeMs: Math.max(timeMs, earliestMs), strength, sharpness});
-      } else if (timeMs >= this.cursors.taps) {
-        droppedTapCount++;
-      }
-    }
+    const remainingTaps = filterTaps(frames.taps, settings.tapFilter).filter(
+      tap => tap.timeMs / this.rate >= this.cursors.taps,
+    );
+    this.cursors = {
+      main: Math.max(this.cursors.main, earliestMs),
+      bass: Math.max(this.cursors.bass, earliestMs),
+      taps: Math.max(this.cursors.taps, this.getTapDeadlineMs(playheadMs)),
+    };
+    const taps = remainingTaps
+      .filter(tap => tap.timeMs / this.rate >= this.cursors.taps)
+      .map(({timeMs, strength, sharpness}) => ({
+        timeMs: Math.max(timeMs / this.rate, earliestMs),
+        strength,
+        sharpness,
+      }));
 
-    const {events, cursors} = this.builder.buildEvents({
+    const buildResult = this.builder.buildEvents({
       frames,
       rate: this.rate,
       gains: computeGains(settings),
       taps,
-      cursors: {
-        main: Math.max(this.cursors.main, earliestMs),
-        bass: Math.max(this.cursors.bass, earliestMs),
-        taps: this.cursors.taps,
-      },
+      cursors: this.cursors,
       untilMs: earliestMs + LOOKAHEAD_MS,
     });
-
-    // Building takes time, so the delays are measured from a second reading.
-    const nowMs = performance.now();
-    const originMs = this.getPlayheadMs(nowMs);
-    const engineEvents = events.map(({startMs, ...event}) => ({
-      ...event,
-      delayMs: Math.max(0, startMs - originMs),
-    }));
-    if (engineEvents.length > 0 && !this.engine.play(engineEvents)) {
-      return {isRefused: true, droppedTapCount: 0};
-    }
-    if (engineEvents.length > 0) {
-      this.submissions = [
-        ...this.listActiveSubmissions(nowMs),
-        {
-          playheadOffsetMs: originMs - nowMs,
-          tapsFromMs: this.cursors.taps,
-          tapsUntilMs: cursors.taps,
-          endMs: Math.max(cursors.main, cursors.bass),
-        },
-      ];
-    }
-    this.cursors = cursors;
-    return {isRefused: false, droppedTapCount};
+    return {
+      status: this.playEvents(buildResult),
+      droppedTapCount: remainingTaps.length - taps.length,
+    };
   }
 
   /** Returns how far the clock has been corrected since the oldest unfinished event was submitted. */
@@ -151,6 +130,31 @@ export class EventSchedule {
       ? Math.max(current.tapsFromMs, nowMs + current.playheadOffsetMs)
       : this.cursors.taps;
     return playedUntilMs * this.rate;
+  }
+
+  private playEvents({events, cursors}: BuildResult): SubmitResult['status'] {
+    // Building takes time, so the delays are measured from a new reading.
+    const nowMs = performance.now();
+    const playheadMs = this.getPlayheadMs(nowMs);
+    const engineEvents = events.map(({startMs, ...event}) => ({
+      ...event,
+      delayMs: Math.max(0, startMs - playheadMs),
+    }));
+    if (engineEvents.length > 0 && !this.engine.play(engineEvents)) {
+      return 'refused';
+    }
+
+    this.submissions = this.listActiveSubmissions(nowMs);
+    if (engineEvents.length > 0 || cursors.taps > this.cursors.taps) {
+      this.submissions.push({
+        playheadOffsetMs: playheadMs - nowMs,
+        tapsFromMs: this.cursors.taps,
+        tapsUntilMs: cursors.taps,
+        endMs: Math.max(cursors.main, cursors.bass),
+      });
+    }
+    this.cursors = cursors;
+    return engineEvents.length > 0 ? 'accepted' : 'empty';
   }
 
   private listActiveSubmissions(nowMs: number): Submission[] {

@@ -15,6 +15,8 @@ import type {TimelineFrames} from './timelineTypes';
 
 export const TICK_INTERVAL_MS = 50;
 const MAX_DRIFT_MS = 20;
+// A larger drift is a seek or a loop that the player did not announce, so played taps are due again.
+const MIN_SEEK_DRIFT_MS = 500;
 const RESUBMIT_INTERVAL_MS = 250;
 // Core Haptics can take seconds to start, and refuses events meanwhile.
 const REFUSAL_TIMEOUT_MS = 3000;
@@ -101,8 +103,11 @@ export class HapticScheduler {
   /** Cancels the submitted events and submits again from the current position. */
   reschedule(): void {
     if (this.schedule) {
+      const isSeek =
+        Math.abs(this.schedule.measureDriftMs()) > MIN_SEEK_DRIFT_MS;
+      const firstTapPositionMs = this.schedule.cancel();
       this.statistics.rescheduleCount++;
-      this.startSchedule(this.schedule.cancel());
+      this.startSchedule(isSeek ? undefined : firstTapPositionMs);
     }
   }
 
@@ -176,18 +181,18 @@ export class HapticScheduler {
     schedule: EventSchedule,
     frames: TimelineFrames,
   ): void {
-    const {isRefused, droppedTapCount} = schedule.submitDueEvents(
+    const {status, droppedTapCount} = schedule.submitDueEvents(
       frames,
       this.parameters,
     );
     this.statistics.droppedEventCount += droppedTapCount;
-    if (!isRefused) {
+    if (status === 'accepted') {
       this.refusedSinceMs = null;
-      return;
-    }
-    this.refusedSinceMs ??= performance.now();
-    if (performance.now() - this.refusedSinceMs >= REFUSAL_TIMEOUT_MS) {
-      this.options.onFailure('engineUnavailable');
+    } else if (status === 'refused') {
+      this.refusedSinceMs ??= performance.now();
+      if (performance.now() - this.refusedSinceMs >= REFUSAL_TIMEOUT_MS) {
+        this.options.onFailure('engineUnavailable');
+      }
     }
   }
 
