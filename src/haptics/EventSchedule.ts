@@ -43,6 +43,8 @@ export class EventSchedule {
   /** How far the playhead is ahead of the clock. */
   private readonly leadMs: number;
   private cursors: Cursors;
+  /** A tap that a correction skipped is no later than the taps before it were, so it is played, not dropped. */
+  private keepsLateTaps: boolean;
   private submissions: Submission[] = [];
 
   /** Taps before `firstTapPositionMs`, a media time, have been played by an earlier schedule. */
@@ -59,6 +61,7 @@ export class EventSchedule {
     this.rate = clock.getRate();
     this.startLatencyMs = engineInfo.startLatencyMs;
     this.leadMs = engineInfo.startLatencyMs - outputOffsetMs;
+    this.keepsLateTaps = firstTapPositionMs !== undefined;
 
     // With an output offset the playhead starts before the anchor, where nothing is heard.
     const startMs = Math.max(
@@ -85,8 +88,11 @@ export class EventSchedule {
     this.cursors = {
       main: Math.max(this.cursors.main, earliestMs),
       bass: Math.max(this.cursors.bass, earliestMs),
-      taps: Math.max(this.cursors.taps, this.getTapDeadlineMs(playheadMs)),
+      taps: this.keepsLateTaps
+        ? this.cursors.taps
+        : Math.max(this.cursors.taps, this.getTapDeadlineMs(playheadMs)),
     };
+    this.keepsLateTaps = false;
     const taps = remainingTaps
       .filter(tap => tap.timeMs / this.rate >= this.cursors.taps)
       .map(({timeMs, strength, sharpness}) => ({

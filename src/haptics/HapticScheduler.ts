@@ -18,6 +18,7 @@ const MAX_DRIFT_MS = 20;
 // A larger drift is a seek or a loop that the player did not announce, so played taps are due again.
 const MIN_SEEK_DRIFT_MS = 500;
 const RESUBMIT_INTERVAL_MS = 250;
+const REFUSAL_RETRY_MS = 15;
 // Core Haptics can take seconds to start, and refuses events meanwhile.
 const REFUSAL_TIMEOUT_MS = 3000;
 // The margin covers the motor lead and the silence or tap that ends the longest segment.
@@ -66,6 +67,7 @@ export class HapticScheduler {
   private isLoading = false;
   private schedule: EventSchedule | null = null;
   private tickTimer: ReturnType<typeof setInterval> | undefined;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private refusedSinceMs: number | null = null;
 
   /** Starts disabled, and loads the timeline at the clock's position. */
@@ -150,6 +152,7 @@ export class HapticScheduler {
       this.refusedSinceMs = null;
       this.resubmission.cancel();
       clearInterval(this.tickTimer);
+      clearTimeout(this.retryTimer);
       this.options.onLevels?.(SILENT_LEVELS);
     }
   }
@@ -189,10 +192,17 @@ export class HapticScheduler {
     if (status === 'accepted') {
       this.refusedSinceMs = null;
     } else if (status === 'refused') {
-      this.refusedSinceMs ??= performance.now();
-      if (performance.now() - this.refusedSinceMs >= REFUSAL_TIMEOUT_MS) {
-        this.options.onFailure('engineUnavailable');
-      }
+      this.handleRefusal();
+    }
+  }
+
+  private handleRefusal(): void {
+    this.refusedSinceMs ??= performance.now();
+    if (performance.now() - this.refusedSinceMs >= REFUSAL_TIMEOUT_MS) {
+      this.options.onFailure('engineUnavailable');
+    } else {
+      clearTimeout(this.retryTimer);
+      this.retryTimer = setTimeout(() => this.runTick(), REFUSAL_RETRY_MS);
     }
   }
 

@@ -59,10 +59,12 @@ export class MediaClock {
     return this.changes.subscribe(listener);
   }
 
-  /** Runs from `anchor`, or from the current position. Has no effect on a running clock. */
+  /** Runs a stopped clock from `anchor`, or from its position. A stalled clock takes `anchor` as a sample. */
   start(anchor?: PositionSample): void {
-    if (!this.isRunning()) {
+    if (this.state === 'stopped') {
       this.setState('running', anchor ?? this.capturePosition());
+    } else if (this.state === 'stalled' && anchor) {
+      this.addSample(anchor);
     }
   }
 

@@ -4,6 +4,8 @@ import {PERCEPTIBLE_LEVEL} from './responseCurves';
 
 /** A shorter gap stays inside its segment, because a restart interrupts an Android motor for up to 80 ms. */
 export const MIN_SILENCE_MS = 80;
+const ATTACK_FRAME_COUNT = 3;
+const MIN_ATTACK_RISE = 0.04;
 // Keeps the time of a frame inside that frame despite floating-point rounding.
 const ROUNDING_MARGIN = 1e-6;
 
@@ -71,16 +73,24 @@ export class LevelCurve {
     return null;
   }
 
-  /** Returns the time of the last frame with the lowest level of the range. */
-  findMinimumMs(fromMs: number, toMs: number): number {
+  /** Returns the start of the steepest rise of the range that is large enough to be a new note. */
+  findAttackMs(fromMs: number, toMs: number): number | null {
     const lastOffset = this.getFrameOffset(toMs);
-    let minimumOffset = this.getFrameOffset(fromMs);
-    for (let offset = minimumOffset + 1; offset <= lastOffset; offset++) {
-      if (this.getLevel(offset) <= this.getLevel(minimumOffset)) {
-        minimumOffset = offset;
+    let attackMs = null;
+    let maxRise = MIN_ATTACK_RISE;
+    for (
+      let offset = this.getFrameOffset(fromMs);
+      offset <= lastOffset;
+      offset++
+    ) {
+      const rise =
+        this.getLevel(offset + ATTACK_FRAME_COUNT) - this.getLevel(offset);
+      if (rise >= maxRise) {
+        maxRise = rise;
+        attackMs = this.getFrameTimeMs(offset);
       }
     }
-    return this.getFrameTimeMs(minimumOffset);
+    return attackMs;
   }
 
   /** Returns the offset of the frame with the highest level of the range. */

@@ -4,10 +4,6 @@ import {MIN_SILENCE_MS, type LevelCurve} from './LevelCurve';
 import {MIN_STEP_MS, REST_MS, type MotorSegment} from './motorSteps';
 import type {Pulse} from './pulses';
 
-// At the duration limit, the split point is chosen from this many pulses, or else from this much time.
-const SPLIT_CANDIDATE_COUNT = 4;
-const SPLIT_SEARCH_MS = 500;
-
 export interface SegmentLimits {
   maxDurationMs: number;
   maxPulseCount: number;
@@ -28,8 +24,8 @@ function findStrongestPulse(pulses: Pulse[]): Pulse {
  * Every call interrupts the motor, so a segment ends where that is felt least:
  *
  * 1. At the first silence, or in the rest before the first strong tap.
- * 2. When it reaches a limit, in the rest before a weaker tap.
- * 3. When it has no tap either, at the lowest level near the duration limit.
+ * 2. When it reaches a limit, in the rest before its strongest tap.
+ * 3. When it has no tap either, before the attack of a note, or else at the limit.
  *
  * `pulses` has none before `startMs`.
  */
@@ -74,11 +70,10 @@ export function planMotorSegment(
 
   const candidates = pulses
     .slice(0, pulseCount)
-    .filter(pulse => pulse.timeMs > startMs)
-    .slice(-SPLIT_CANDIDATE_COUNT);
+    .filter(pulse => pulse.timeMs > startMs);
   return splitBefore(
     candidates.length > 0
       ? findStrongestPulse(candidates).timeMs
-      : curve.findMinimumMs(limitMs - SPLIT_SEARCH_MS, limitMs),
+      : (curve.findAttackMs(startMs + MIN_SEGMENT_MS, limitMs) ?? limitMs),
   );
 }

@@ -25,6 +25,8 @@ interface HapticPlaybackOptions {
   followsOutputRoute: boolean;
   /** False for sound that the app's mute setting does not silence, such as a web page's. */
   followsMuteSetting?: boolean;
+  /** False for a demonstration, which needs its taps even when the user has switched taps off. */
+  followsTapFilter?: boolean;
 }
 
 export interface HapticPlayback extends HapticReadouts {
@@ -42,6 +44,7 @@ export function useHapticPlayback({
   isEnabled,
   followsOutputRoute,
   followsMuteSetting = true,
+  followsTapFilter = true,
 }: HapticPlaybackOptions): HapticPlayback {
   const platform = usePlatform();
   const {settings} = useAppStores();
@@ -65,6 +68,7 @@ export function useHapticPlayback({
       mix: getMix(),
       followsOutputRoute,
       followsMuteSetting,
+      followsTapFilter,
       onLevels: publisher.publishLevels,
       onDiagnostics: publisher.publishDiagnostics,
       onRunningChange: isNowRunning => {
@@ -86,6 +90,7 @@ export function useHapticPlayback({
     isEnabled,
     followsOutputRoute,
     followsMuteSetting,
+    followsTapFilter,
   ]);
 
   useEffect(() => controllerRef.current?.commitMix(mix), [mix]);

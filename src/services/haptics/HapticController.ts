@@ -39,6 +39,7 @@ interface ControllerOptions {
   mix: number;
   followsOutputRoute: boolean;
   followsMuteSetting: boolean;
+  followsTapFilter: boolean;
   onLevels(levels: MeterLevels): void;
   onDiagnostics(diagnostics: HapticDiagnostics): void;
   onRunningChange(isRunning: boolean): void;
@@ -136,7 +137,8 @@ export class HapticController {
   }
 
   private readParameters(): Omit<SchedulerParameters, 'mix'> {
-    const {settings, followsOutputRoute, followsMuteSetting} = this.options;
+    const {settings, followsOutputRoute, followsMuteSetting, followsTapFilter} =
+      this.options;
     const {intensity, tapFilter, btOffsetMode, btOffsetMs, isMuted} =
       settings.getState();
     const outputOffsetMs = followsOutputRoute
@@ -146,7 +148,11 @@ export class HapticController {
           isMuted: isMuted && followsMuteSetting,
         })
       : 0;
-    return {intensity, tapFilter, outputOffsetMs};
+    return {
+      intensity,
+      tapFilter: followsTapFilter ? tapFilter : 'all',
+      outputOffsetMs,
+    };
   }
 
   private updateParameters(): void {
