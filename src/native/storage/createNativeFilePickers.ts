@@ -56,21 +56,11 @@ async function pickVideos(): Promise<PickedFile[]> {
 export function createNativeFilePickers(): FilePickers {
   // A previous run can have ended before it moved its copies into app storage.
   const staleCopyDeletion = deletePickerCopies();
-  const returnedVideoUris: string[] = [];
 
   return {
     pickFromPhotos: async () => {
       await staleCopyDeletion;
-      try {
-        const files = await pickVideos();
-        returnedVideoUris.push(...files.map(file => file.uri));
-        return files;
-      } finally {
-        if (Platform.OS === 'android') {
-          // The library copies each video three times and returns one of the copies.
-          await deletePickerCopies(returnedVideoUris);
-        }
-      }
+      return pickVideos();
     },
     pickFromFiles: async () => {
       await staleCopyDeletion;

@@ -34,14 +34,8 @@ async function deleteEntries(
   }
 }
 
-/** Deletes the copies that the pickers made, except those at `retainedUris`. */
-export function deletePickerCopies(retainedUris: string[] = []): Promise<void> {
-  return deleteEntries(
-    TemporaryDirectoryPath,
-    entry =>
-      isPickerCopy(entry) &&
-      !retainedUris.some(uri => uri.endsWith(`/${entry.name}`)),
-  );
+export function deletePickerCopies(): Promise<void> {
+  return deleteEntries(TemporaryDirectoryPath, isPickerCopy);
 }
 
 /** Any other opened file belongs to the app that sent it, and must not be moved or deleted. */

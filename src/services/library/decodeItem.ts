@@ -5,6 +5,18 @@ import {getItemFiles} from './itemFiles';
 import type {LibraryContext} from './libraryContext';
 import {retryInterrupted} from './retryInterrupted';
 
+/** An audio container's duration can be an estimate, whereas a video can outlast its audio track. */
+export function chooseDurationMs(
+  container: Pick<MediaProbe, 'kind' | 'durationMs'> | undefined,
+  decodedDurationMs: number,
+): number {
+  return Math.round(
+    container?.kind === 'video'
+      ? Math.max(container.durationMs, decodedDurationMs)
+      : decodedDurationMs,
+  );
+}
+
 /** Reads the container at `mediaUri` into the item's record, and writes its thumbnail. */
 export async function probeItem(
   {fileSystem, hapticEngine, appState, records}: LibraryContext,
@@ -45,7 +57,7 @@ export async function analyseItem(
   });
   records.updateItem(job.mediaId, {
     analysisState: 'ready',
-    durationMs: Math.round(durationMs),
+    durationMs: chooseDurationMs(records.findItem(job.mediaId), durationMs),
   });
   await records.flushChanges();
 }

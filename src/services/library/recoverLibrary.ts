@@ -1,4 +1,5 @@
 import {MEDIA_ID_PATTERN, SAMPLE_ID, type MediaItem} from '@/types/media';
+import {chooseDurationMs} from './decodeItem';
 import {deleteItemDirectory, purgeDeletedItem} from './deleteFiles';
 import {guessMediaKind} from './fileNames';
 import type {ImportQueue} from './ImportQueue';
@@ -30,12 +31,15 @@ async function readFinishedFields(
       resolveStoragePath(fileSystem, sourcePath),
       getItemFiles(fileSystem, mediaId).thumbnailUri,
     )
-    .catch(() => null);
+    .catch(() => undefined);
   return {
     analysisState: 'ready',
     sourceUri: sourcePath,
     kind: probe?.kind ?? guessMediaKind(sourcePath),
-    durationMs: Math.round(analysis?.durationMs ?? probe?.durationMs ?? 0),
+    durationMs: chooseDurationMs(
+      probe,
+      analysis?.durationMs ?? probe?.durationMs ?? 0,
+    ),
     hasThumbnail: probe?.hasThumbnail ?? false,
   };
 }

@@ -17,7 +17,7 @@ import {writeTitleFile} from './titleFile';
 const FREE_SPACE_MARGIN = 0.1;
 const COPY_END_PERCENT = 30;
 const COPY_POLL_INTERVAL_MS = 250;
-// Encoder padding makes a 60-minute recording slightly longer than 60 minutes.
+// A container's duration includes padding. The analyser applies the limit to the decoded audio.
 const DURATION_TOLERANCE_MS = 1000;
 
 /** AVFoundation selects its parser by extension, so the content takes precedence over the name. */
