@@ -87,6 +87,7 @@ export function createBrowserPlatform(
     },
     networkState: createNetworkState(device),
     appState: createAppState(device),
+    accessibilityState: createStore(() => ({isScreenReaderEnabled: false})),
     setKeepAwake: isScreenKeptAwake => device.setState({isScreenKeptAwake}),
     // Stands for a visit to the system settings in which the user grants each permission.
     openSystemSettings: async () => {

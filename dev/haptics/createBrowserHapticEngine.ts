@@ -4,6 +4,7 @@ import type {HapticEngine} from '@/platform/hapticEngine';
 import {MAX_MEDIA_DURATION_MS} from '@/types/media';
 import {
   analyseInWorker,
+  convertAiffInWorker,
   probeInWorker,
 } from '../../libs/haptic-engine/web/browser/mediaWorkerClient';
 import type {SimulatedDevice, SimulatedDeviceState} from '../simulatedDevice';
@@ -93,7 +94,10 @@ export function createBrowserHapticEngine(
       return {...probe, hasThumbnail: thumbnail !== null};
     },
     convertAiffToWav: async (uri, outputUri) =>
-      writeStoredFile(outputUri, await readFile(uri)),
+      writeStoredFile(
+        outputUri,
+        await convertAiffInWorker(await readFile(uri), MAX_MEDIA_DURATION_MS),
+      ),
     analyse: async (uri, onProgress, {analysisId, outputUri}) => {
       const cancellation = new AbortController();
       runningAnalyses.set(analysisId, cancellation);

@@ -3,9 +3,16 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import {AppState, BackHandler, Linking, Platform} from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  BackHandler,
+  Linking,
+  Platform,
+} from 'react-native';
 import {createStore} from 'zustand/vanilla';
 import type {
+  AccessibilityState,
   AppLifecycleState,
   NetworkState,
   PlatformServices,
@@ -49,6 +56,17 @@ function createAppState(): ReadonlyStore<AppLifecycleState> {
   return store;
 }
 
+function createAccessibilityState(): ReadonlyStore<AccessibilityState> {
+  const store = createStore<AccessibilityState>(() => ({
+    isScreenReaderEnabled: false,
+  }));
+  const updateState = (isScreenReaderEnabled: boolean): void =>
+    store.setState({isScreenReaderEnabled});
+  AccessibilityInfo.isScreenReaderEnabled().then(updateState);
+  AccessibilityInfo.addEventListener('screenReaderChanged', updateState);
+  return store;
+}
+
 function subscribeToBackButton(listener: () => void): Unsubscribe {
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
     listener();
@@ -68,6 +86,7 @@ export function createNativePlatform(): PlatformServices {
     bundledAssets: createNativeBundledAssets(),
     networkState: createNetworkState(),
     appState: createAppState(),
+    accessibilityState: createAccessibilityState(),
     setKeepAwake: isActive =>
       isActive ? activateKeepAwake() : deactivateKeepAwake(),
     openSystemSettings: () => Linking.openSettings(),

@@ -19,6 +19,10 @@ export interface AppLifecycleState {
   isForeground: boolean;
 }
 
+export interface AccessibilityState {
+  isScreenReaderEnabled: boolean;
+}
+
 /** Everything that needs a phone. Each entry point passes its own implementation to `App`. */
 export interface PlatformServices {
   operatingSystem: 'ios' | 'android';
@@ -32,6 +36,7 @@ export interface PlatformServices {
   keyValueStorage: KeyValueStorage;
   networkState: ReadonlyStore<NetworkState>;
   appState: ReadonlyStore<AppLifecycleState>;
+  accessibilityState: ReadonlyStore<AccessibilityState>;
   /** Has no reference count: call it only through `useKeepAwake`. */
   setKeepAwake(isActive: boolean): void;
   openSystemSettings(): Promise<void>;

@@ -37,6 +37,7 @@ export function createFakePlatform(engineOptions = {}) {
       isOnLocalNetwork: true,
     })),
     appState: createStore(() => ({isForeground: true})),
+    accessibilityState: createStore(() => ({isScreenReaderEnabled: false})),
     setKeepAwake: jest.fn(),
     openSystemSettings: jest.fn(async () => {}),
     subscribeToBackButton: listener => {

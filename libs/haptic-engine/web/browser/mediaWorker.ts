@@ -1,5 +1,6 @@
 // Entry point of the worker. It runs one task and is then terminated.
 import {MediaError, type MediaErrorReason} from '@/types/MediaError';
+import {AiffError, convertAiffToWav} from '../wasm/convertAiffToWav';
 import hapticCore from '../wasm/haptic-core.wasm';
 import {AnalyserError} from '../wasm/WasmAnalyser';
 import {analyseMedia} from './analyseMedia';
@@ -14,6 +15,8 @@ function runTask(request: WorkerRequest): Promise<unknown> {
   switch (request.task) {
     case 'probe':
       return probeMedia(request.file);
+    case 'convertAiff':
+      return convertAiffToWav(hapticCore, request.file, request.maxDurationMs);
     case 'analyse':
       return analyseMedia(request.file, hapticCore, {
         maxDurationMs: request.maxDurationMs,
@@ -25,6 +28,9 @@ function runTask(request: WorkerRequest): Promise<unknown> {
 function getErrorReason(error: unknown): MediaErrorReason {
   if (error instanceof MediaError) {
     return error.reason;
+  }
+  if (error instanceof AiffError) {
+    return error.status;
   }
   return error instanceof AnalyserError && error.status === 'tooLong'
     ? 'tooLong'

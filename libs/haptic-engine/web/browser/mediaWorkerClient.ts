@@ -53,3 +53,11 @@ export function analyseInWorker(
 ): Promise<Uint8Array<ArrayBuffer>> {
   return runWorkerTask({task: 'analyse', file, maxDurationMs}, controls);
 }
+
+/** Resolves with a WAV file, because browsers cannot play AIFF. */
+export function convertAiffInWorker(
+  file: Blob,
+  maxDurationMs: number,
+): Promise<Blob> {
+  return runWorkerTask({task: 'convertAiff', file, maxDurationMs});
+}

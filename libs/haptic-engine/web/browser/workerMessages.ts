@@ -5,7 +5,7 @@ export const MEDIA_WORKER_PATH = '/media-worker.js';
 
 export type WorkerRequest =
   | {task: 'probe'; file: Blob}
-  | {task: 'analyse'; file: Blob; maxDurationMs: number};
+  | {task: 'analyse' | 'convertAiff'; file: Blob; maxDurationMs: number};
 
 export type WorkerResponse<Result = unknown> =
   | {type: 'progress'; percent: number}
