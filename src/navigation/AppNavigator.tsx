@@ -1,11 +1,13 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ReactElement} from 'react';
+import {ImportCoordinator} from '@/components/import/ImportCoordinator';
 import {useDeviceCheck} from '@/hooks/useDeviceCheck';
 import {DesktopSessionScreen} from '@/screens/DesktopSessionScreen';
 import {DeviceCheckScreen} from '@/screens/DeviceCheckScreen';
 import {ImportScreen} from '@/screens/ImportScreen';
 import {PlayerScreen} from '@/screens/PlayerScreen';
+import {TimingCheckScreen} from '@/screens/TimingCheckScreen';
 import {useTheme} from '@/theme/ThemeContext';
 import type {StackRoutes} from '@/types/navigation';
 import {TabNavigator} from './TabNavigator';
@@ -55,9 +57,11 @@ export function AppNavigator(): ReactElement {
               component={DesktopSessionScreen}
               options={{gestureEnabled: false}}
             />
+            <Stack.Screen name="TimingCheck" component={TimingCheckScreen} />
           </>
         )}
       </Stack.Navigator>
+      <ImportCoordinator />
     </NavigationContainer>
   );
 }
