@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_TITLE_LENGTH} from '@/types/media';
 import {hostNameSchema, pairingCodeSchema} from './pairingPayload';
 
 export const PROTOCOL_VERSION = 1;
@@ -6,10 +7,9 @@ export const HEARTBEAT_INTERVAL_MS = 2000;
 /** Either side drops a connection that has delivered no message for this long. */
 export const SILENCE_TIMEOUT_MS = 6000;
 export const MAX_PHONE_COUNT = 8;
-export const MAX_READ_BYTES = 64 * 1024;
-export const MAX_MEDIA_TITLE_LENGTH = 120;
+const MAX_READ_BYTES = 64 * 1024;
 
-export const mediaTitleSchema = z.string().min(1).max(MAX_MEDIA_TITLE_LENGTH);
+export const mediaTitleSchema = z.string().min(1).max(MAX_TITLE_LENGTH);
 
 export const operatingSystemSchema = z.enum(['ios', 'android']);
 

@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
-import {ScreenContainer} from '@/components/ui/ScreenContainer';
-import {TabHeader} from '@/components/ui/TabHeader';
+import {NoHapticsView} from '@/components/desktop/NoHapticsView';
+import {SessionFlow} from '@/components/desktop/SessionFlow';
+import {useDeviceCheck} from '@/hooks/useDeviceCheck';
 
 export function DesktopSessionScreen(): ReactElement {
-  return (
-    <ScreenContainer>
-      <TabHeader title="DesktopSession" />
-    </ScreenContainer>
-  );
+  const {supportsHaptics} = useDeviceCheck();
+  return supportsHaptics ? <SessionFlow /> : <NoHapticsView />;
 }

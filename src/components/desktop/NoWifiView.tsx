@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+import {IconBadge} from '@/components/ui/IconBadge';
+import {PillButton} from '@/components/ui/PillButton';
+import {StatusMessage} from '@/components/ui/StatusMessage';
+import {DesktopLayout} from './DesktopLayout';
+
+/** It can be dismissed, because a phone reports mobile data while it is a hotspot or its Wi-Fi has no internet. */
+export function NoWifiView({onDismiss}: {onDismiss(): void}): ReactElement {
+  return (
+    <DesktopLayout
+      footer={<PillButton label="Continue anyway" onPress={onDismiss} />}>
+      <StatusMessage
+        illustration={<IconBadge icon="wifi-off" />}
+        title="You're not on Wi-Fi"
+        description="Join the same Wi-Fi as your computer. It doesn't need internet. If your computer uses this phone's hotspot, you can continue."
+      />
+    </DesktopLayout>
+  );
+}
