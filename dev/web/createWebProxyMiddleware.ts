@@ -1,9 +1,10 @@
 import http, {type IncomingMessage, type ServerResponse} from 'node:http';
+import path from 'node:path';
 import {buffer} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
 import {USER_AGENT_MARKER} from '@/formats/pageProtocol';
 import {PAGE_SCRIPT} from '@/platform/pageScript.generated';
-import {bundleScript} from '../../scripts/web/bundleScript';
+import {bundleScript} from '../../scripts/bundleScript';
 import {
   FRAME_SCRIPT_PATH,
   injectFrameScript,
@@ -24,12 +25,12 @@ const UNREACHABLE_PAGE = `<script>parent.postMessage(${JSON.stringify(UNREACHABL
 
 /** Serves loopback sites to `IframeBrowserView` with the page script injected. It must precede other middleware. */
 export function createWebProxyMiddleware(): Middleware {
-  const frameScript = bundleScript('dev/web/frameShim.ts') + PAGE_SCRIPT;
+  const frameShim = bundleScript(path.join(__dirname, 'frameShim.ts'));
   return (request, response, next) => {
     const siteOrigin = getSiteOrigin(request.headers.host ?? '');
     if (request.url === FRAME_SCRIPT_PATH) {
       response.writeHead(200, {'content-type': 'text/javascript'});
-      response.end(frameScript);
+      frameShim.then(script => response.end(script + PAGE_SCRIPT));
     } else if (siteOrigin) {
       proxyRequest(request, response, siteOrigin).catch(() =>
         sendUnreachablePage(response),

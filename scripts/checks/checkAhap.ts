@@ -1,8 +1,9 @@
 // Parses track and AHAP files with the app's parser and prints what each one would play.
 import {readdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
-import {HapticTrackError, type TrackPoint} from '@/formats/track/hapticTrack';
+import {HapticTrackError} from '@/formats/track/hapticTrack';
 import {parseHapticTrack} from '@/formats/track/parseHapticTrack';
+import type {CurvePoint} from '@/haptics/createPointTimelineSource';
 
 function listTrackFiles(inputPath: string): string[] {
   if (!statSync(inputPath).isDirectory()) {
@@ -13,9 +14,9 @@ function listTrackFiles(inputPath: string): string[] {
     .map(name => path.join(inputPath, name));
 }
 
-function formatPeak(points: TrackPoint[]): string {
+function formatPeak(points: CurvePoint[]): string {
   return points
-    .reduce((peak, point) => Math.max(peak, point.intensity), 0)
+    .reduce((peak, point) => Math.max(peak, point.value), 0)
     .toFixed(2);
 }
 

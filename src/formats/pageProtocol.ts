@@ -15,6 +15,7 @@ export interface MediaPlayingMessage {
 /** `trackId` identifies one attempt to load a track. */
 export type TrackMessage =
   | {type: 'noTrack'}
+  | {type: 'trackLoading'}
   | {type: 'trackLoaded'; trackId: string; sourceUrl: string; text: string}
   | {type: 'trackFailed'; trackId: string};
 

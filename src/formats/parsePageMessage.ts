@@ -14,6 +14,7 @@ const trackIdSchema = z.string().max(64);
 
 const pageMessageSchema: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
   z.object({type: z.literal('noTrack')}),
+  z.object({type: z.literal('trackLoading')}),
   z.object({type: z.literal('trackFailed'), trackId: trackIdSchema}),
   z.object({
     type: z.literal('trackLoaded'),

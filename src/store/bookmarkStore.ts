@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {parseWebUrl} from '@/formats/webAddress';
 import type {KeyValueStorage} from '@/platform/keyValueStorage';
 import {
   createPersistedStore,
@@ -6,6 +7,8 @@ import {
 } from './persistence/createPersistedStore';
 
 export const MAX_BOOKMARK_TITLE_LENGTH = 120;
+// A page can make its URL 2 MB long, which Android could store but not read back.
+const MAX_BOOKMARK_URL_LENGTH = 8192;
 
 const bookmarkSchema = z.object({
   id: z.string(),
@@ -23,6 +26,10 @@ const bookmarkStateSchema = z.object({
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 
 export type BookmarkState = z.infer<typeof bookmarkStateSchema>;
+
+export function canBookmarkUrl(url: string): boolean {
+  return url.length <= MAX_BOOKMARK_URL_LENGTH && parseWebUrl(url) !== null;
+}
 
 export function createBookmarkStore(
   storage: KeyValueStorage,

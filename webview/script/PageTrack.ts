@@ -18,7 +18,7 @@ export class PageTrack {
   readonly trackId = Math.random().toString(36).slice(2);
   private readonly download = new AbortController();
   private playbackReports?: AbortController;
-  private message: TrackMessage = {type: 'noTrack'};
+  private message: TrackMessage = {type: 'trackLoading'};
 
   constructor(readonly declaration: TrackDeclaration) {}
 
@@ -27,6 +27,7 @@ export class PageTrack {
     const {source} = this.declaration;
     const url = typeof source === 'string' ? source : location.href;
     const sourceUrl = url.slice(0, MAX_SOURCE_URL_LENGTH);
+    this.sendToApp();
     try {
       // An invalid media selector throws here, once, instead of at every report.
       this.listCandidateMedia();

@@ -48,12 +48,13 @@ function updateCurrentTrack({shouldReload = false} = {}): void {
   if (isUnchanged && !shouldReload) {
     return;
   }
+  currentTrack?.dispose();
+  currentTrack = declaration && new PageTrack(declaration);
   if (currentTrack) {
-    currentTrack.dispose();
+    currentTrack.loadTrack();
+  } else {
     postToApp({type: 'noTrack'});
   }
-  currentTrack = declaration && new PageTrack(declaration);
-  currentTrack?.loadTrack();
 }
 
 function handleMediaStart({target}: Event): void {

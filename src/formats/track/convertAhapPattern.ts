@@ -1,9 +1,9 @@
+import type {CurvePoint} from '@/haptics/createPointTimelineSource';
 import {clampValue} from '@/utils/clampValue';
 import {HapticTrackError, type HapticTrack} from './hapticTrack';
 import type {
   AhapContinuousEvent,
   AhapControlCurve,
-  AhapControlPoint,
   AhapPattern,
 } from './readAhapPattern';
 import {getLastTimeMs, sortByTime} from './trackFields';
@@ -50,7 +50,7 @@ export function convertAhapPattern(pattern: AhapPattern): HapticTrack {
 class ControlCursor {
   private index = 0;
 
-  constructor(private readonly points: AhapControlPoint[]) {}
+  constructor(private readonly points: CurvePoint[]) {}
 
   advanceTo(timeMs: number): void {
     while (this.getSegmentEndMs() <= timeMs) {
@@ -69,8 +69,8 @@ class ControlCursor {
 }
 
 function interpolateValue(
-  start: AhapControlPoint,
-  end: AhapControlPoint | undefined,
+  start: CurvePoint,
+  end: CurvePoint | undefined,
   timeMs: number,
 ): number {
   if (!end) {
@@ -84,10 +84,10 @@ function interpolateValue(
 function joinCurves(
   curves: AhapControlCurve[],
   initialValue: number,
-): AhapControlPoint[] {
+): CurvePoint[] {
   const joinedPoints = [{timeMs: 0, value: initialValue}];
   for (const {timeMs, points} of sortByTime(curves)) {
-    let firstReplacedPoint: AhapControlPoint | undefined;
+    let firstReplacedPoint: CurvePoint | undefined;
     while (getLastTimeMs(joinedPoints) > timeMs) {
       firstReplacedPoint = joinedPoints.pop();
     }
@@ -132,12 +132,12 @@ function renderLayers(
   intensityControl: ControlCursor,
   sharpnessControl: ControlCursor,
 ): Pick<HapticTrack, 'rumble' | 'buzz'> {
-  const rumble: HapticTrack['rumble'] = [];
-  const buzz: HapticTrack['buzz'] = [];
+  const rumble: CurvePoint[] = [];
+  const buzz: CurvePoint[] = [];
 
   function addPoint(timeMs: number, intensity: number, sharpness = 0): void {
-    rumble.push({timeMs, intensity: intensity * (1 - sharpness)});
-    buzz.push({timeMs, intensity: intensity * sharpness});
+    rumble.push({timeMs, value: intensity * (1 - sharpness)});
+    buzz.push({timeMs, value: intensity * sharpness});
   }
 
   function addControlledPoint(span: AhapContinuousEvent, timeMs: number): void {

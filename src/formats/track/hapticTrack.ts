@@ -1,9 +1,12 @@
+import type {CurvePoint} from '@/haptics/createPointTimelineSource';
+import type {Tap} from '@/haptics/timelineTypes';
+
 export const TRACK_FORMAT_VERSION = 1;
 export const MAX_TRACK_SIZE_BYTES = 5 * 1024 * 1024;
 export const MAX_TRACK_DURATION_MS = 24 * 60 * 60 * 1000;
 
-/** The track format stores no sharpness, so each of its lists plays at a fixed one. */
-export const TRACK_SHARPNESS = {rumble: 0.1, buzz: 0.9, events: 0.6} as const;
+/** The track format stores no sharpness, so each list plays at a fixed one. Rumble plays as the bass layer. */
+export const TRACK_SHARPNESS = {buzz: 0.9, events: 0.6} as const;
 
 /** The published JSON format. `t` is in ms; `i` (intensity) and `s` (strength) are 0 to 1. */
 export interface HapticTrackFile {
@@ -14,23 +17,12 @@ export interface HapticTrackFile {
   events: {t: number; s: number}[];
 }
 
-export interface TrackPoint {
-  timeMs: number;
-  intensity: number;
-}
-
-export interface TrackEvent {
-  timeMs: number;
-  strength: number;
-  sharpness: number;
-}
-
 /** A parsed track or AHAP file. Each list is sorted by time and ends within `durationMs`. */
 export interface HapticTrack {
   durationMs: number;
-  rumble: TrackPoint[];
-  buzz: TrackPoint[];
-  events: TrackEvent[];
+  rumble: CurvePoint[];
+  buzz: CurvePoint[];
+  events: Tap[];
 }
 
 /** Its message names the invalid field and is written for the site's developer. */

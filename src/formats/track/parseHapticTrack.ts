@@ -1,3 +1,5 @@
+import type {CurvePoint} from '@/haptics/createPointTimelineSource';
+import type {Tap} from '@/haptics/timelineTypes';
 import {
   HapticTrackError,
   MAX_TRACK_DURATION_MS,
@@ -5,8 +7,6 @@ import {
   TRACK_FORMAT_VERSION,
   TRACK_SHARPNESS,
   type HapticTrack,
-  type TrackEvent,
-  type TrackPoint,
 } from './hapticTrack';
 import {convertAhapPattern} from './convertAhapPattern';
 import {readAhapPattern} from './readAhapPattern';
@@ -64,17 +64,17 @@ function readTrackFile(root: JsonObject): HapticTrack {
 
   const rumble = readTimedList(root, 'rumble', 'i', createPoint);
   const buzz = readTimedList(root, 'buzz', 'i', createPoint);
-  const events = readTimedList(root, 'events', 's', createEvent);
+  const events = readTimedList(root, 'events', 's', createTap);
   const lastTimeMs = getLastTimeMs(rumble, buzz, events);
   const durationMs = Math.max(declaredDurationMs, lastTimeMs);
   return {durationMs, rumble, buzz, events};
 }
 
-function createPoint(timeMs: number, intensity: number): TrackPoint {
-  return {timeMs, intensity};
+function createPoint(timeMs: number, intensity: number): CurvePoint {
+  return {timeMs, value: intensity};
 }
 
-function createEvent(timeMs: number, strength: number): TrackEvent {
+function createTap(timeMs: number, strength: number): Tap {
   return {timeMs, strength, sharpness: TRACK_SHARPNESS.events};
 }
 

@@ -1,3 +1,4 @@
+import type {CurvePoint} from '@/haptics/createPointTimelineSource';
 import {clampValue} from '@/utils/clampValue';
 import {MAX_TRACK_DURATION_MS} from './hapticTrack';
 import {
@@ -22,15 +23,10 @@ export interface AhapContinuousEvent extends AhapEvent {
   endTimeMs: number;
 }
 
-export interface AhapControlPoint {
-  timeMs: number;
-  value: number;
-}
-
 /** A `ParameterCurve`, or a `Parameter` as a curve of one point. `timeMs` is that of its first point. */
 export interface AhapControlCurve {
   timeMs: number;
-  points: AhapControlPoint[];
+  points: CurvePoint[];
 }
 
 /** The haptic entries of an AHAP file in file order, with absolute times. */
@@ -117,7 +113,7 @@ function readControlPoints(
   fields: JsonObject,
   minimumValue: number,
   path: string,
-): AhapControlPoint[] {
+): CurvePoint[] {
   const startTimeMs = readTimeMs(fields, 0, path);
   if ('ParameterValue' in fields) {
     const value = readParameterValue(fields, minimumValue, path);

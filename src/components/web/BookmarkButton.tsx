@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {SpringPressable} from '@/components/ui/SpringPressable';
+import {useBookmarks} from '@/hooks/web/useBookmarks';
+import type {PageLocation} from '@/platform/webBrowser';
+import {canBookmarkUrl} from '@/store/bookmarkStore';
+import {useTheme} from '@/theme/ThemeContext';
+import {sizes} from '@/theme/tokens';
+import {useBookmarkMenu} from './useBookmarkMenu';
+
+// The icon font has no filled variant of its bookmark.
+const BOOKMARK_PATH = 'M5 21V5q0-2 2-2h10q2 0 2 2v16l-7-5z';
+
+/** Bookmarks the page, or opens the menu of its existing bookmark. */
+export function BookmarkButton({
+  location,
+}: {
+  location: PageLocation;
+}): ReactElement {
+  const {colors} = useTheme();
+  const {bookmarks, addBookmark} = useBookmarks();
+  const {menu, openMenu} = useBookmarkMenu();
+  const bookmark = bookmarks.find(({url}) => url === location.url);
+
+  function handlePress(): void {
+    if (bookmark) {
+      openMenu(bookmark);
+    } else {
+      addBookmark(location.url, location.title);
+      AccessibilityInfo.announceForAccessibility('Bookmark added.');
+    }
+  }
+
+  return (
+    <>
+      <SpringPressable
+        aria-label={bookmark ? 'Edit bookmark' : 'Add bookmark'}
+        disabled={!canBookmarkUrl(location.url)}
+        onPress={handlePress}
+        style={styles.button}>
+        <Svg aria-hidden width={22} height={22} viewBox="0 0 24 24">
+          <Path
+            d={BOOKMARK_PATH}
+            fill={bookmark ? colors.text : 'none'}
+            stroke={colors.text}
+            strokeWidth={2}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </SpringPressable>
+      {menu}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

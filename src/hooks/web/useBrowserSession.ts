@@ -1,0 +1,40 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useStore} from 'zustand';
+import {useBackButton} from '@/hooks/useBackButton';
+import {useIsForeground} from '@/hooks/useIsForeground';
+import {usePlatform} from '@/platform/PlatformContext';
+import {BrowserSession} from '@/services/web/BrowserSession';
+import {subscribeToBrowsingDataClear} from '@/services/web/browsingData';
+
+/** Creates the Web tab's session and connects it to the network, the lifecycle and the back button. */
+export function useBrowserSession(): BrowserSession {
+  const {networkState} = usePlatform();
+  const [session] = useState(() => new BrowserSession(networkState));
+  const isStartPage = useStore(
+    session.store,
+    state => state.content.kind === 'start',
+  );
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+
+  useBackButton(isFocused && !isStartPage, () => session.goBack());
+
+  useEffect(() => {
+    if (!isFocused || !isForeground) {
+      session.haptics.pauseMedia();
+    }
+  }, [session, isFocused, isForeground]);
+
+  useEffect(
+    () => networkState.subscribe(() => session.handleNetworkChange()),
+    [networkState, session],
+  );
+
+  useEffect(
+    () => subscribeToBrowsingDataClear(() => session.closePage()),
+    [session],
+  );
+
+  return session;
+}
