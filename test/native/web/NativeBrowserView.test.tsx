@@ -1,0 +1,91 @@
+import {render, screen} from '@testing-library/react-native';
+import {NativeBrowserView} from '@/native/web/NativeBrowserView';
+
+jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
+
+const PAGE_URL = 'https://films.example/';
+
+async function renderView(request = {url: PAGE_URL}) {
+  const events = {
+    onLocationChange: jest.fn(),
+    onFailure: jest.fn(),
+    onUnhandledLink: jest.fn(),
+  };
+  await render(<NativeBrowserView request={request} {...events} />);
+  return {...events, webView: screen.root.props};
+}
+
+it.each([
+  [{url: 'https://films.example/next', isTopFrame: true}, true],
+  [{url: 'http://films.example/'}, true],
+  [{url: 'about:srcdoc', isTopFrame: false}, true],
+  [{url: 'data:text/html,hello', isTopFrame: true}, false],
+  [{url: 'file:///data/media.mp4', isTopFrame: false}, false],
+  [{url: 'intent://scan'}, false],
+  [{url: 'tel:123', isTopFrame: true}, false],
+])('answers the load request %j with %s', async (loadRequest, isAllowed) => {
+  const {webView} = await renderView();
+
+  expect(webView.onShouldStartLoadWithRequest(loadRequest)).toBe(isAllowed);
+});
+
+it('does not report the host of a load that never replaced the page', async () => {
+  const {webView, onLocationChange} = await renderView();
+
+  webView.onLoad({nativeEvent: {url: 'https://bank.example/'}});
+
+  expect(onLocationChange).not.toHaveBeenCalled();
+});
+
+it('reports the title of a page that finished after a redirect', async () => {
+  const {webView, onLocationChange} = await renderView();
+  const url = 'https://www.films.example/';
+
+  webView.onLoadStart({nativeEvent: {url, title: ''}});
+  webView.onLoad({nativeEvent: {url, title: 'Films'}});
+
+  expect(onLocationChange).toHaveBeenLastCalledWith({url, title: 'Films'});
+});
+
+it('reports inline HTML under its own URL', async () => {
+  const {webView, onLocationChange} = await renderView({
+    url: PAGE_URL,
+    html: '<p>',
+  });
+
+  webView.onLoadStart({nativeEvent: {url: 'about:blank'}});
+
+  expect(onLocationChange).toHaveBeenCalledWith({url: PAGE_URL});
+});
+
+it('reports the URL that failed on iOS, not that of the previous page', async () => {
+  const {webView, onFailure} = await renderView();
+  const url = 'https://trailers.example/';
+
+  webView.onShouldStartLoadWithRequest({url, isTopFrame: true});
+  webView.onError({nativeEvent: {url: PAGE_URL, code: -1003, description: ''}});
+
+  expect(onFailure).toHaveBeenCalledWith('unreachable', url);
+});
+
+it.each([
+  {code: -1202, description: 'Le certificat de ce serveur est invalide.'},
+  {code: 1, description: 'SSL error: The certificate has expired'},
+])('reports the error $code as insecure', async error => {
+  const {webView, onFailure} = await renderView();
+
+  webView.onError({nativeEvent: {url: PAGE_URL, ...error}});
+
+  expect(onFailure).toHaveBeenCalledWith('insecure', PAGE_URL);
+});
+
+it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'reports %s as a crash',
+  async eventName => {
+    const {webView, onFailure} = await renderView();
+
+    webView[eventName]();
+
+    expect(onFailure).toHaveBeenCalledWith('crashed', PAGE_URL);
+  },
+);
