@@ -40,6 +40,7 @@ export function usePageHaptics(session: BrowserSession): PageHapticsControls {
     mix,
     isEnabled: isOn && isFocused,
     followsOutputRoute: true,
+    followsMuteSetting: false,
   });
 
   return {
