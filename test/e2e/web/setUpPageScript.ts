@@ -1,0 +1,90 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {createCommandScript} from '@/formats/pageProtocol';
+import {PAGE_SCRIPT} from '@/platform/pageScript.generated';
+import {PageHaptics} from '@/services/web/PageHaptics';
+import {startSiteServer} from '../../../scripts/web/startSiteServer';
+import {setUpBrowser} from '../support/setUpBrowser';
+
+const WAIT_TIMEOUT_MS = 15000;
+
+export const TRACK_LINK = '<link rel="haptic-track" href="/track.json">';
+
+export function createTrackText(durationMs) {
+  return JSON.stringify({durationMs, events: [{t: 0, s: 1}]});
+}
+
+/** Retries `assertion` until it passes. */
+export async function waitUntil(assertion) {
+  const deadlineMs = performance.now() + WAIT_TIMEOUT_MS;
+  while (performance.now() < deadlineMs) {
+    try {
+      return await assertion();
+    } catch {
+      await sleep(20);
+    }
+  }
+  return assertion();
+}
+
+/** Connects the committed page script in Chromium to the app's `PageHaptics`, as a web view does. */
+export function setUpPageScript() {
+  const {openPage} = setUpBrowser();
+  let site;
+
+  beforeAll(async () => {
+    site = await startSiteServer();
+  });
+  afterAll(() => site.stopServer());
+
+  /** By default /track.json has the duration of /audio.m4a. */
+  return async function openSite(
+    html,
+    {routes = {}, isInjectedEarly = true} = {},
+  ) {
+    const allRoutes = {
+      '/': html,
+      '/track.json': createTrackText(20000),
+      ...routes,
+    };
+    Object.entries(allRoutes).forEach(route => site.setRoute(...route));
+
+    const page = await openPage();
+    const consoleMessages = [];
+    const messageTypes = [];
+    // A web view also drops a command when its page is closing.
+    const haptics = new PageHaptics(command =>
+      page.evaluate(createCommandScript(command)).catch(() => {}),
+    );
+    page.on('console', message => consoleMessages.push(message.text()));
+    await page.exposeFunction('postToApp', text => {
+      messageTypes.push(JSON.parse(text).type);
+      haptics.receiveMessage(text, site.origin);
+    });
+    await page.addInitScript('ReactNativeWebView = {postMessage: postToApp}');
+    if (isInjectedEarly) {
+      await page.addInitScript(PAGE_SCRIPT);
+    }
+    haptics.setPageUrl(site.origin);
+    await page.goto(site.origin, {waitUntil: 'domcontentloaded'});
+    await page.evaluate(PAGE_SCRIPT);
+
+    return {
+      page,
+      haptics,
+      clock: haptics.clock,
+      messageTypes,
+      waitForStatus: expectedStatus =>
+        waitUntil(() =>
+          expect(haptics.store.getState().trackStatus).toBe(expectedStatus),
+        ),
+      waitForTrack: durationMs =>
+        waitUntil(() =>
+          expect(haptics.store.getState().timeline?.durationMs).toBe(
+            durationMs,
+          ),
+        ),
+      waitForConsoleText: text =>
+        waitUntil(() => expect(consoleMessages.join('\n')).toContain(text)),
+    };
+  };
+}
