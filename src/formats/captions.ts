@@ -23,11 +23,19 @@ export class CaptionError extends Error {
   }
 }
 
+// An hour of captions with a timestamp on every word takes about 0.6 MB.
+export const MAX_CAPTION_FILE_MB = 2;
 // A UTF-8 decoder produces these characters from other encodings and from binary files.
 const UNDECODED_CHARACTER = /[\0\uFFFD]/;
 const TIMING_LINE = /^\d+:.*-->/;
 // HTML and WebVTT tags, word timestamps, and SubStation overrides such as {\an8}.
 const STYLING_TAG = /<\/?[a-z][^<>]*>|<[\d:.]+>|\{\\[^{}]*\}|\{\/?[biu]\}/gi;
+
+export function checkCaptionFileSize(sizeBytes: number | null): void {
+  if (sizeBytes !== null && sizeBytes > MAX_CAPTION_FILE_MB * 1_000_000) {
+    throw new CaptionError('tooLarge');
+  }
+}
 
 /** Removes styling tags, decodes character references and collapses spaces. */
 export function getPlainText(cueText: string): string {

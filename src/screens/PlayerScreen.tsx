@@ -1,11 +1,17 @@
 import type {ReactElement} from 'react';
-import {ScreenContainer} from '@/components/ui/ScreenContainer';
-import {TabHeader} from '@/components/ui/TabHeader';
+import {ItemPlayer} from '@/components/player/ItemPlayer';
+import {MissingFileNotice} from '@/components/player/MissingFileNotice';
+import {useMediaItem} from '@/hooks/library/useMediaItem';
+import type {StackScreenProps} from '@/types/navigation';
 
-export function PlayerScreen(): ReactElement {
-  return (
-    <ScreenContainer>
-      <TabHeader title="Player" />
-    </ScreenContainer>
+export function PlayerScreen({
+  route,
+}: StackScreenProps<'Player'>): ReactElement {
+  const {mediaId, shouldAutoplay = false} = route.params;
+  const item = useMediaItem(mediaId);
+  return item ? (
+    <ItemPlayer key={item.id} item={item} shouldAutoplay={shouldAutoplay} />
+  ) : (
+    <MissingFileNotice />
   );
 }

@@ -1,13 +1,11 @@
 import {memo, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
 import Svg, {Path} from 'react-native-svg';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {useTheme} from '@/theme/ThemeContext';
 import {buildBarsPath} from '@/utils/loudnessBars';
+import {LeftClip} from './LeftClip';
 
 const BAR_WIDTH = 3;
 const BAR_SPACING = 5;
@@ -41,23 +39,9 @@ export const LoudnessBars = memo(function LoudnessBarsView({
       }),
     [levels, width, height],
   );
-
-  function getUnfilledWidth(): number {
-    'worklet';
-    const fraction =
-      typeof filledFraction === 'number'
-        ? filledFraction
-        : filledFraction.get();
-    return Math.round((1 - fraction) * width);
-  }
-
-  // Opposite translations move the clipping edge without a layout pass.
-  const clipStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: -getUnfilledWidth()}],
-  }));
-  const contentStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: getUnfilledWidth()}],
-  }));
+  const fraction = useDerivedValue(() =>
+    typeof filledFraction === 'number' ? filledFraction : filledFraction.get(),
+  );
 
   function renderBars(opacity: number): ReactElement {
     return (
@@ -81,9 +65,9 @@ export const LoudnessBars = memo(function LoudnessBarsView({
       <View style={StyleSheet.absoluteFill}>
         {renderBars(UNFILLED_OPACITY)}
       </View>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.bars, clipStyle]}>
-        <Animated.View style={contentStyle}>{renderBars(1)}</Animated.View>
-      </Animated.View>
+      <LeftClip width={width} visibleFraction={fraction}>
+        {renderBars(1)}
+      </LeftClip>
     </View>
   );
 });

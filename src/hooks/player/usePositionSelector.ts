@@ -19,3 +19,11 @@ export function usePositionSelector<Value extends string | number>(
   );
   return value;
 }
+
+function getWholeSeconds(positionMs: number): number {
+  return Math.floor(Math.max(0, positionMs) / 1000);
+}
+
+export function useElapsedSeconds(clock: MediaClock): number {
+  return usePositionSelector(clock, getWholeSeconds);
+}

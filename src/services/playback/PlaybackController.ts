@@ -216,8 +216,8 @@ export class PlaybackController {
       this.seekTo(0);
     } else {
       this.clearSeek();
+      this.store.setState({status: 'ended'});
       this.clock.seek(durationMs);
-      this.updateState({status: 'ended'});
     }
   }
 

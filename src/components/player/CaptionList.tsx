@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {CaptionSizeRow} from '@/components/settings/CaptionSizeRow';
+import {ActionRow} from '@/components/ui/ActionRow';
+import {RadioRow} from '@/components/ui/RadioRow';
+import {RowGroup} from '@/components/ui/RowGroup';
+import type {PlayerSession} from '@/hooks/player/usePlayerSession';
+
+interface CaptionListProps {
+  session: PlayerSession;
+  onPickFile(): void;
+}
+
+/** The content of the captions sheet. */
+export function CaptionList({
+  session: {item, captions},
+  onPickFile,
+}: CaptionListProps): ReactElement {
+  return (
+    <>
+      {captions.hasCaptions && (
+        <RowGroup fill="tonalFill">
+          {captions.options.map((option, index) => (
+            <RadioRow
+              key={index}
+              title={option.label}
+              maxLineCount={2}
+              isSelected={option === captions.selectedOption}
+              onSelect={() => captions.selectCaptions(option.selection)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <RowGroup fill="tonalFill">
+        {!item.isSample && (
+          <ActionRow
+            icon="file-plus"
+            title={captions.fileCues ? 'Choose another file' : 'Add a file'}
+            description="SRT or VTT captions, or LRC lyrics"
+            hasChevron
+            onPress={onPickFile}
+          />
+        )}
+        {captions.hasCaptions && <CaptionSizeRow />}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import {shallow} from 'zustand/vanilla/shallow';
+import type {EmbeddedTextTrack} from '@/platform/videoView';
+import type {CaptionSelection} from '@/types/media';
+
+export interface CaptionOption {
+  label: string;
+  selection: CaptionSelection;
+}
+
+const FILE_OPTION: CaptionOption = {
+  label: 'Caption file',
+  selection: {source: 'file'},
+};
+const OFF_OPTION: CaptionOption = {label: 'Off', selection: {source: 'none'}};
+
+function createTrackOption(track: EmbeddedTextTrack): CaptionOption {
+  const name = track.title || `Track ${track.index + 1}`;
+  // `und` is the ISO 639 code for an undetermined language.
+  const hasLanguage = track.language && track.language !== 'und';
+  return {
+    label: hasLanguage ? `${name} (${track.language})` : name,
+    selection: {source: 'embedded', trackIndex: track.index},
+  };
+}
+
+/** In order of preference: the attached file, the embedded tracks, and none. */
+export function listCaptionOptions(
+  hasFile: boolean,
+  textTracks: EmbeddedTextTrack[],
+): CaptionOption[] {
+  return [
+    ...(hasFile ? [FILE_OPTION] : []),
+    ...textTracks.map(createTrackOption),
+    OFF_OPTION,
+  ];
+}
+
+/** Falls back to the preferred option when `storedSelection` is absent or no longer available. */
+export function findSelectedOption(
+  options: CaptionOption[],
+  storedSelection: CaptionSelection | undefined,
+): CaptionOption {
+  return (
+    options.find(option => shallow(option.selection, storedSelection)) ??
+    options[0]
+  );
+}
