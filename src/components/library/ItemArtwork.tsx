@@ -72,7 +72,7 @@ function GeneratedPicture({item, iconSize}: PictureProps): ReactElement {
       <WaveformArtwork
         mediaId={item.id}
         levels={levels}
-        style={StyleSheet.absoluteFill}
+        style={styles.waveform}
       />
     );
   }
@@ -92,5 +92,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+  },
+  // The waveform is scaled to its height, so it is made taller than the frame.
+  waveform: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: '-15%',
+    bottom: '-15%',
   },
 });

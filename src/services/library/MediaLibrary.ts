@@ -21,7 +21,7 @@ import {
 } from './MediaRecords';
 import {openStoredAnalysis} from './openStoredAnalysis';
 import {recoverLibrary, type RecoveryReport} from './recoverLibrary';
-import {writeTitleFile} from './titleFile';
+import {writeRecordBackup} from './recordBackup';
 
 export type AnalysisResult =
   | {status: 'ready'; analysis: AnalysisFile}
@@ -71,7 +71,7 @@ export class MediaLibrary {
     if (title !== null) {
       this.context.records.updateItem(mediaId, {title});
       await this.context.records.flushChanges();
-      await writeTitleFile(this.context, mediaId);
+      await writeRecordBackup(this.context, mediaId);
     }
   }
 
@@ -90,6 +90,7 @@ export class MediaLibrary {
     changes: Partial<PlaybackPreferences>,
   ): void {
     this.context.records.updatePreferences(mediaId, changes);
+    writeRecordBackup(this.context, mediaId);
   }
 
   /** Opens the analysis of an imported item, after rebuilding it if necessary. Never rejects. */

@@ -11,8 +11,8 @@ export interface ItemFiles {
   analysisUri: string;
   thumbnailUri: string;
   captionUri: string;
-  /** A second copy of the title, for restoring the item when its record is lost. */
-  titleUri: string;
+  /** A second copy of the record, for restoring the item when the library store is damaged. */
+  recordBackupUri: string;
 }
 
 export function resolveStoragePath(root: StorageRoot, path: string): string {
@@ -29,7 +29,7 @@ export function getItemFiles(root: StorageRoot, mediaId: string): ItemFiles {
     analysisUri: `${directoryUri}/analysis.tfha`,
     thumbnailUri: `${directoryUri}/thumbnail.jpg`,
     captionUri: `${directoryUri}/captions.txt`,
-    titleUri: `${directoryUri}/title.txt`,
+    recordBackupUri: `${directoryUri}/record.json`,
   };
 }
 

@@ -12,7 +12,7 @@ import {
 import type {LibraryContext} from './libraryContext';
 import {createPendingItem} from './MediaRecords';
 import {openStoredAnalysis} from './openStoredAnalysis';
-import {readTitleFile} from './titleFile';
+import {readRecordBackup} from './recordBackup';
 
 export interface RecoveryReport {
   /** Imports that ended before their media was copied. The user must pick these files again. */
@@ -85,14 +85,16 @@ async function restoreUnrecordedItem(
   const {fileSystem, records} = context;
   const sourcePath = await findSourcePath(fileSystem, mediaId);
   if (sourcePath !== null) {
-    const item = createPendingItem({
-      id: mediaId,
-      title: (await readTitleFile(fileSystem, mediaId)) ?? 'Restored file',
-      kind: guessMediaKind(sourcePath),
-      importedAt: new Date().toISOString(),
-    });
+    const item =
+      (await readRecordBackup(fileSystem, mediaId)) ??
+      createPendingItem({
+        id: mediaId,
+        title: 'Restored file',
+        kind: guessMediaKind(sourcePath),
+        importedAt: new Date().toISOString(),
+      });
     const fields = await readFinishedFields(context, mediaId, sourcePath);
-    records.addItems([{...item, ...fields}]);
+    records.addItems([{...item, ...fields, id: mediaId}]);
   } else if (!(await openStoredAnalysis(fileSystem, mediaId))) {
     // With neither media nor analysis, the directory holds only an incomplete copy.
     await deleteItemDirectory(context, mediaId);

@@ -12,7 +12,7 @@ import {
 import type {ImportJob} from './ImportJob';
 import {getItemFiles, getSourcePath, resolveStoragePath} from './itemFiles';
 import type {LibraryContext} from './libraryContext';
-import {writeTitleFile} from './titleFile';
+import {writeRecordBackup} from './recordBackup';
 
 const FREE_SPACE_MARGIN = 0.1;
 const COPY_END_PERCENT = 30;
@@ -132,6 +132,6 @@ export async function storePickedFile(
   const sourceUri = resolveStoragePath(fileSystem, sourcePath);
   await fileSystem.moveFile(partialUri, sourceUri);
   records.updateItem(job.mediaId, {sourceUri: sourcePath});
-  await writeTitleFile(context, job.mediaId);
+  await writeRecordBackup(context, job.mediaId);
   return sourceUri;
 }
