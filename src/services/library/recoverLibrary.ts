@@ -1,4 +1,4 @@
-import {MEDIA_ID_PATTERN, SAMPLE_ID, type MediaItem} from '@/types/media';
+import {MEDIA_ID_PATTERN, type MediaItem} from '@/types/media';
 import {chooseDurationMs} from './decodeItem';
 import {deleteItemDirectory, purgeDeletedItem} from './deleteFiles';
 import {guessMediaKind} from './fileNames';
@@ -118,7 +118,6 @@ export async function recoverLibrary(
   const deletedIds = records.listTombstones();
   const storedIds = await listStoredIds(fileSystem);
   const knownIds = new Set([
-    SAMPLE_ID,
     ...itemsById.keys(),
     ...records.listItems().map(item => item.id),
     ...records.listTombstones(),
