@@ -4,69 +4,62 @@
 #include <cmath>
 #include <utility>
 
+#include "analysis_rates.h"
+#include "melody/harmonic_salience.h"
+#include "melody/line_selection.h"
+#include "melody/pitch_contours.h"
+#include "melody/voicing.h"
+
 namespace tunefelt {
 namespace {
 
-constexpr float kSampleRateHz = 16000;
-constexpr size_t kHopSize = 160;
-constexpr size_t kWindowSize = 512;
-constexpr size_t kLagCount = 256;
-constexpr float kMaxAperiodicity = 0.3F;
-
-// YIN (de Cheveigne and Kawahara, 2002):
-// 1. Compute the cumulative-mean-normalised difference of `window` at each lag.
-// 2. Interpolate its first minimum below kMaxAperiodicity.
-MelodyFrame estimatePitch(std::span<const float> window) {
-  std::array<float, kLagCount> aperiodicity{};
-  float differenceSum = 0;
-  float energy = 0;
-  for (const float sample : window) {
-    energy += sample * sample;
-  }
-  for (size_t lag = 1; lag < kLagCount; ++lag) {
-    float difference = 0;
-    for (size_t index = 0; index < kWindowSize - kLagCount; index += 2) {
-      const float delta = window[index] - window[index + lag];
-      difference += delta * delta;
-    }
-    differenceSum += difference;
-    aperiodicity[lag] =
-        differenceSum > 0 ? difference * static_cast<float>(lag) / differenceSum : 1;
-  }
-  for (size_t lag = 4; lag + 1 < kLagCount; ++lag) {
-    const float left = aperiodicity[lag - 1];
-    const float centre = aperiodicity[lag];
-    const float right = aperiodicity[lag + 1];
-    if (centre < kMaxAperiodicity && centre < left && centre <= right) {
-      const float offset = 0.5F * (left - right) / (left - 2 * centre + right);
-      return {kSampleRateHz / (static_cast<float>(lag) + offset), std::sqrt(energy / kWindowSize)};
-    }
-  }
-  return {};
-}
+constexpr std::size_t kWindowSize = SpectralPeakPicker::kWindowSize;
 
 }  // namespace
 
-MelodyTracker::MelodyTracker() : pendingSamples_(kWindowSize / 2) {}
+// Half a window of zeros centres frame 0 on the first sample.
+MelodyTracker::MelodyTracker() : pendingSamples_(kWindowSize / 2) {
+  candidateFrames_.reserve(kBlockFrameCount + 2 * kContextFrameCount);
+}
 
 void MelodyTracker::appendSamples(std::span<const float> samples) {
   pendingSamples_.insert(pendingSamples_.end(), samples.begin(), samples.end());
-  analysePendingFrames();
+  std::span<const float> unread = pendingSamples_;
+  for (; unread.size() >= kWindowSize; unread = unread.subspan(kSamplesPerFrame)) {
+    candidateFrames_.push_back(
+        findPitchCandidates(peakPicker_.findPeaks(unread.first<kWindowSize>())));
+    if (candidateFrames_.size() == kBlockFrameCount + 2 * kContextFrameCount) {
+      decideFrames(kContextFrameCount);
+      candidateFrames_.erase(candidateFrames_.begin(), candidateFrames_.begin() + kBlockFrameCount);
+    }
+  }
+  pendingSamples_.erase(pendingSamples_.begin(), pendingSamples_.end() - std::ssize(unread));
 }
 
 std::vector<MelodyFrame> MelodyTracker::finishTracking() {
-  pendingSamples_.resize(pendingSamples_.size() + kWindowSize / 2 - 1);
-  analysePendingFrames();
-  return std::move(frames_);
+  // These zeros complete every window whose centre lies within the stream.
+  appendSamples(std::array<float, kWindowSize / 2 - 1>{});
+  decideFrames(0);
+  candidateFrames_ = std::vector<CandidateFrame>();
+  return std::move(melodyFrames_);
 }
 
-void MelodyTracker::analysePendingFrames() {
-  auto windowStart = pendingSamples_.begin();
-  while (std::cmp_greater_equal(pendingSamples_.end() - windowStart, kWindowSize)) {
-    frames_.push_back(estimatePitch({windowStart, kWindowSize}));
-    windowStart += kHopSize;
+// Appends the melody of candidateFrames_, except for the context at its ends:
+// 1. Link the candidates into contours.
+// 2. Select one line through them.
+// 3. Keep the frames in which that line is a melody.
+void MelodyTracker::decideFrames(std::size_t trailingContextCount) {
+  const std::vector<LinePoint> line =
+      selectLine(candidateFrames_, measureContours(candidateFrames_));
+  const std::vector<bool> isVoiced = detectVoicing(line);
+  const std::size_t leadingContextCount = melodyFrames_.empty() ? 0 : kContextFrameCount;
+  for (std::size_t index = leadingContextCount; index < line.size() - trailingContextCount;
+       ++index) {
+    const PitchCandidate& candidate = line[index].candidate;
+    melodyFrames_.push_back(isVoiced[index]
+                                ? MelodyFrame{std::exp2(candidate.logPitch), candidate.amplitude}
+                                : MelodyFrame{});
   }
-  pendingSamples_.erase(pendingSamples_.begin(), windowStart);
 }
 
 }  // namespace tunefelt

@@ -1,0 +1,14 @@
+#pragma once
+
+#include <span>
+
+#include "melody/pitch_candidate.h"
+#include "melody/spectral_peak_picker.h"
+
+namespace tunefelt {
+
+// Returns the most salient pitches between 65 Hz and 4 kHz. `peaks` is one frame's result of
+// SpectralPeakPicker.
+CandidateFrame findPitchCandidates(std::span<const SpectralPeak> peaks);
+
+}  // namespace tunefelt

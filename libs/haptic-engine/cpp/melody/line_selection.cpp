@@ -1,0 +1,148 @@
+#include "melody/line_selection.h"
+
+#include <algorithm>
+#include <cmath>
+#include <limits>
+
+#include "dsp/simd.h"
+#include "melody/local_means.h"
+
+namespace tunefelt {
+namespace {
+
+struct SelectionParameters {
+  // Voices and lead instruments glide; most accompanying instruments cannot.
+  float fluctuationBonus = 2;
+  // Per frame of ContourStatistics::frameCount. Chords outlast the notes of a melody.
+  float durationPenalty = 0.015f;
+  // A contour is bass as far as it is low (from 180 Hz, fully at 127 Hz) and fixed in pitch. The
+  // second condition exempts a low voice.
+  float bassLogPitch = 7.5f;
+  float bassTransitionOctaves = 0.5f;
+  float maxBassFluctuation = 0.15f;
+  float bassAttenuation = 0.6f;
+  float registerTimeFrames = 200;
+  // Costs are in log2 of the score: a cost of 1 equals half the score for one frame.
+  float registerCostPerOctave = 0.5f;
+  float maxRegisterCost = 0.5f;
+  float jumpCostPerOctave = 3.6f;
+  float maxJumpCost = 3.6f;
+};
+constexpr SelectionParameters kParameters;
+
+using Scores = PerCandidate<float>;
+
+float computeBassAttenuation(const PitchCandidate& candidate, const ContourStatistics& contour) {
+  const float lowness =
+      (kParameters.bassLogPitch - candidate.logPitch) / kParameters.bassTransitionOctaves;
+  const float steadiness = 1 - contour.fluctuation / kParameters.maxBassFluctuation;
+  return kParameters.bassAttenuation * std::clamp(lowness, 0.0f, 1.0f) * std::max(steadiness, 0.0f);
+}
+
+Scores scoreCandidates(const CandidateFrame& frame, const ContourFrame& contours) {
+  const float strongestAttenuation = computeBassAttenuation(frame.candidates[0], contours[0]);
+  Scores scores{};
+  for (std::size_t index = 0; index < frame.candidateCount; ++index) {
+    const PitchCandidate& candidate = frame.candidates[index];
+    const ContourStatistics& contour = contours[index];
+    // The overtones of a bass note are attenuated with it, or they would win in its place.
+    const float attenuation = std::max(computeBassAttenuation(candidate, contour),
+                                       strongestAttenuation * (1 - candidate.exclusiveShare));
+    scores[index] = contour.meanSalience * (1 - attenuation) *
+                    (1 + kParameters.fluctuationBonus * contour.fluctuation) /
+                    (1 + kParameters.durationPenalty * contour.frameCount);
+  }
+  return scores;
+}
+
+// Returns the mean logPitch of the best candidates around each frame. The weight is the cubed
+// score, so the accompaniment between two phrases hardly counts.
+std::vector<float> estimateRegisters(std::span<const CandidateFrame> frames,
+                                     std::span<const Scores> scores) {
+  std::vector<WeightedValue> bestPitches(frames.size());
+  for (std::size_t frameIndex = 0; frameIndex < frames.size(); ++frameIndex) {
+    const Scores& frameScores = scores[frameIndex];
+    const auto bestIndex =
+        std::max_element(frameScores.begin(), frameScores.end()) - frameScores.begin();
+    const double score = frameScores[bestIndex];
+    bestPitches[frameIndex] = {frames[frameIndex].candidates[bestIndex].logPitch,
+                               score * score * score};
+  }
+  return computeLocalMeans(bestPitches, kParameters.registerTimeFrames);
+}
+
+struct Predecessor {
+  std::size_t candidateIndex = 0;
+  float pathScore = 0;
+};
+
+// Returns the candidate of `frame` from which the best path reaches `logPitch` in the next frame.
+Predecessor findPredecessor(const CandidateFrame& frame, const Scores& pathScores, float logPitch) {
+  Predecessor best;
+  for (std::size_t index = 0; index < frame.candidateCount; ++index) {
+    const float jumpOctaves = std::abs(logPitch - frame.candidates[index].logPitch);
+    const float pathScore =
+        pathScores[index] -
+        std::min(kParameters.jumpCostPerOctave * jumpOctaves, kParameters.maxJumpCost);
+    if (index == 0 || pathScore > best.pathScore) {
+      best = {index, pathScore};
+    }
+  }
+  return best;
+}
+
+// The forward pass of the Viterbi algorithm: the score of the best path to each candidate.
+std::vector<Scores> computePathScores(std::span<const CandidateFrame> frames,
+                                      std::span<const Scores> scores,
+                                      std::span<const float> registers) {
+  std::vector<Scores> pathScores(frames.size());
+  for (std::size_t frameIndex = 0; frameIndex < frames.size(); ++frameIndex) {
+    for (std::size_t index = 0; index < frames[frameIndex].candidateCount; ++index) {
+      const float logPitch = frames[frameIndex].candidates[index].logPitch;
+      const float registerCost =
+          std::min(kParameters.registerCostPerOctave * std::abs(logPitch - registers[frameIndex]),
+                   kParameters.maxRegisterCost);
+      float pathScore = std::log2(scores[frameIndex][index]) - registerCost;
+      if (frameIndex > 0) {
+        // Only differences matter. Subtracting previous[0] keeps the scores small and precise.
+        const Scores& previous = pathScores[frameIndex - 1];
+        pathScore +=
+            findPredecessor(frames[frameIndex - 1], previous, logPitch).pathScore - previous[0];
+      }
+      pathScores[frameIndex][index] = pathScore;
+    }
+  }
+  return pathScores;
+}
+
+}  // namespace
+
+// 1. Score each candidate by its contour: salient and gliding is good, low and fixed is bass.
+// 2. Estimate the melody's register from the best candidates of the surrounding seconds.
+// 3. Find the path with the best scores that stays near the register and seldom jumps.
+std::vector<LinePoint> selectLine(std::span<const CandidateFrame> frames,
+                                  std::span<const ContourFrame> contours) {
+  std::vector<Scores> scores(frames.size());
+  std::transform(frames.begin(), frames.end(), contours.begin(), scores.begin(), scoreCandidates);
+  const std::vector<float> registers = estimateRegisters(frames, scores);
+  const std::vector<Scores> pathScores = computePathScores(frames, scores, registers);
+
+  std::vector<LinePoint> line(frames.size());
+  // Where no candidate follows, this is 0, which costs every candidate the same maxJumpCost.
+  float nextLogPitch = 0;
+  for (std::size_t frameIndex = frames.size(); frameIndex-- > 0;) {
+    const CandidateFrame& frame = frames[frameIndex];
+    const std::size_t index =
+        findPredecessor(frame, pathScores[frameIndex], nextLogPitch).candidateIndex;
+    const PitchCandidate& candidate = frame.candidates[index];
+    line[frameIndex] = {.candidate = candidate,
+                        .contour = contours[frameIndex][index],
+                        .score = scores[frameIndex][index],
+                        .registerDistance = std::abs(candidate.logPitch - registers[frameIndex]),
+                        .totalStrength = frame.totalStrength};
+    nextLogPitch = candidate.logPitch;
+  }
+  return line;
+}
+
+}  // namespace tunefelt

@@ -1,0 +1,127 @@
+#include "melody/spectral_peak_picker.h"
+
+#include <algorithm>
+#include <cmath>
+#include <numbers>
+
+#include "analysis_rates.h"
+#include "melody/local_maxima.h"
+
+namespace tunefelt {
+namespace {
+
+struct PeakParameters {
+  // Fourth root of -80 dB. A peak further below the strongest bin is rounding noise.
+  float minRelativeRoot = 0.1f;
+  // Two first-order high-passes, much like A-weighting: bass has much of a mix's energy but little
+  // of its loudness.
+  float lowerCornerHz = 120;
+  float upperCornerHz = 600;
+  // Strength that a perfectly steady partial loses. Chords are steadier than voices.
+  float sustainAttenuation = 0.5f;
+  float sustainTimeFrames = 10;
+};
+constexpr PeakParameters kParameters;
+
+constexpr float kBinWidthHz = float{kAnalysisSampleRateHz} / SpectralPeakPicker::kWindowSize;
+// Keeps decaying averages out of the slow subnormal range during digital silence.
+constexpr float kMinPower = 1e-20f;
+
+Float4 computeFourthPowers(Float4 values) { return (values * values) * (values * values); }
+
+Float4 computeHighPassGains(Float4 frequenciesHz, float cornerHz) {
+  return frequenciesHz / computeSquareRoots(frequenciesHz * frequenciesHz + cornerHz * cornerHz);
+}
+
+// The power 3/4, which keeps one loud partial from outweighing a harmonic series.
+Float4 compressAmplitudes(Float4 amplitudes) {
+  return computeSquareRoots(amplitudes * computeSquareRoots(amplitudes));
+}
+
+}  // namespace
+
+SpectralPeakPicker::SpectralPeakPicker() {
+  // A Hann window, scaled so that a sinusoid's magnitude equals its amplitude.
+  for (std::size_t index = 0; index < kWindowSize; ++index) {
+    const double sine = std::sin(std::numbers::pi * static_cast<double>(index) / kWindowSize);
+    window_[index] = static_cast<float>(sine * sine * 4 / kWindowSize);
+  }
+}
+
+// 1. Take the fourth root of each bin's magnitude. On that scale the top of a Hann lobe is almost
+//    a parabola, and a mean over bins is hardly raised by peaks.
+// 2. Interpolate the frequency and amplitude of each local maximum.
+// 3. Subtract the noise floor, attenuate bass and sustained partials, and compress.
+std::span<const SpectralPeak> SpectralPeakPicker::findPeaks(
+    std::span<const float, kWindowSize> samples) {
+  computeSpectrum(samples);
+  const std::size_t peakCount =
+      findLocalMaxima(magnitudeRoots_, kParameters.minRelativeRoot, peakBins_);
+  // Repeats of the last peak fill the last vector.
+  for (std::size_t peakIndex = peakCount; peakIndex < roundUpToLanes(peakCount); ++peakIndex) {
+    peakBins_[peakIndex] = peakBins_[peakCount - 1];
+  }
+  for (std::size_t peakIndex = 0; peakIndex < peakCount; peakIndex += kLaneCount) {
+    measureFourPeaks(peakIndex);
+  }
+  return std::span(peaks_).first(peakCount);
+}
+
+void SpectralPeakPicker::computeSpectrum(std::span<const float, kWindowSize> samples) {
+  const std::span<float> windowedSamples = fft_.getSamples();
+  for (std::size_t index = 0; index < kWindowSize; index += kLaneCount) {
+    storeFloat4(&windowedSamples[index], loadFloat4(&samples[index]) * loadFloat4(&window_[index]));
+  }
+  fft_.transformForward();
+  std::array<float, kBinCount> powers;
+  fft_.computePowerSpectrum(powers);
+
+  for (std::size_t bin = 0; bin < kBinCount; bin += kLaneCount) {
+    const Float4 magnitudes = computeSquareRoots(loadFloat4(&powers[bin]) + kMinPower);
+    const Float4 roots = computeSquareRoots(computeSquareRoots(magnitudes));
+    const Float4 sustained = loadFloat4(&sustainedMagnitudes_[bin]);
+    storeFloat4(&sustainedMagnitudes_[bin],
+                sustained + (magnitudes - sustained) * (1 / kParameters.sustainTimeFrames));
+    storeFloat4(&magnitudeRoots_[bin], roots);
+  }
+}
+
+float SpectralPeakPicker::computeFloorRoot(std::size_t bin) const {
+  constexpr std::size_t kRadius = kFloorBinCount / 2;
+  const std::size_t firstBin = std::clamp(bin, kRadius, kBinCount - kRadius) - kRadius;
+  Float4 sums{};
+  for (std::size_t offset = 0; offset < kFloorBinCount; offset += kLaneCount) {
+    sums += loadFloat4(&magnitudeRoots_[firstBin + offset]);
+  }
+  return sumLanes(sums) / kFloorBinCount;
+}
+
+void SpectralPeakPicker::measureFourPeaks(std::size_t firstPeakIndex) {
+  const auto gatherLanes = [bins = &peakBins_[firstPeakIndex]](auto getValue) {
+    return Float4{getValue(bins[0]), getValue(bins[1]), getValue(bins[2]), getValue(bins[3])};
+  };
+  const Float4 bins = gatherLanes([](std::size_t bin) { return static_cast<float>(bin); });
+  const Float4 left = gatherLanes([&](std::size_t bin) { return magnitudeRoots_[bin - 1]; });
+  const Float4 centre = gatherLanes([&](std::size_t bin) { return magnitudeRoots_[bin]; });
+  const Float4 right = gatherLanes([&](std::size_t bin) { return magnitudeRoots_[bin + 1]; });
+  const Float4 sustained = gatherLanes([&](std::size_t bin) { return sustainedMagnitudes_[bin]; });
+  const Float4 floorRoots = gatherLanes([&](std::size_t bin) { return computeFloorRoot(bin); });
+
+  const Float4 offsets = 0.5f * (right - left) / ((centre - left) + (centre - right));
+  const Float4 frequenciesHz = (bins + offsets) * kBinWidthHz;
+  const Float4 amplitudes = computeFourthPowers(centre + 0.25f * (right - left) * offsets);
+  const Float4 excesses = getLaneMaxima(amplitudes - computeFourthPowers(floorRoots), Float4{});
+  const Float4 bassGains = computeHighPassGains(frequenciesHz, kParameters.lowerCornerHz) *
+                           computeHighPassGains(frequenciesHz, kParameters.upperCornerHz);
+  const Float4 sustainGains =
+      1.0f - kParameters.sustainAttenuation * getLaneMinima(sustained, amplitudes) / amplitudes;
+  const Float4 strengths = compressAmplitudes(excesses * bassGains) * sustainGains;
+  const Float4 logFrequencies = approximateLog2(frequenciesHz);
+  const Float4 tonalities = excesses / amplitudes;
+  for (std::size_t lane = 0; lane < kLaneCount; ++lane) {
+    peaks_[firstPeakIndex + lane] = {logFrequencies[lane], amplitudes[lane], strengths[lane],
+                                     tonalities[lane]};
+  }
+}
+
+}  // namespace tunefelt

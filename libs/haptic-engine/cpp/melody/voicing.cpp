@@ -1,0 +1,131 @@
+#include "melody/voicing.h"
+
+#include <algorithm>
+#include <cmath>
+#include <limits>
+
+#include "melody/local_means.h"
+
+namespace tunefelt {
+namespace {
+
+// A frame's evidence for a melody is `bias` plus the weighted cues, in units of log-odds. Levels
+// enter only as log2 of a ratio to nearby frames, so the gain of the recording has no effect.
+struct VoicingParameters {
+  float bias = -1.9f;
+  // Salience against the strength of the whole mix within mixTimeFrames.
+  float prominenceWeight = 0.9f;
+  float mixTimeFrames = 200;
+  // The score's prominence against its usual value within sectionTimeFrames. It is low where the
+  // accompaniment fills a pause of the melody.
+  float sectionWeight = 2;
+  float sectionTimeFrames = 1500;
+  // Amplitude against the next attackTimeFrames. The window shows a note before it starts.
+  float attackWeight = 0.6f;
+  float attackTimeFrames = 10;
+  float registerWeight = -3.5f;
+  float fluctuationWeight = 4.5f;
+  float durationWeight = -0.5f;
+  float tonalityWeight = 6;
+  float exclusiveShareWeight = 1;
+  // Contours in noise last little longer than the window. The cue is how far the mean contour
+  // within noiseTimeFrames falls short of noiseContourFrames.
+  float noiseWeight = 5;
+  float noiseTimeFrames = 100;
+  float noiseContourFrames = 11.5f;
+  // Evidence that a change between voiced and unvoiced must gain.
+  float switchCost = 3;
+};
+constexpr VoicingParameters kParameters;
+
+// What the frames around a point are like.
+struct Surroundings {
+  float mixStrength = 0;
+  float usualProminence = 0;
+  float upcomingAmplitude = 0;
+  float contourFrameCount = 0;
+};
+
+// The limits keep one extreme cue from overruling the others.
+float computeLogRatio(float value, float reference, float minimum, float maximum) {
+  return std::clamp(std::log2(value / reference), minimum, maximum);
+}
+
+float weighCues(const LinePoint& point, const Surroundings& surroundings) {
+  const PitchCandidate& candidate = point.candidate;
+  const float prominence = computeLogRatio(candidate.salience, surroundings.mixStrength, -4, 1);
+  const float sectionProminence = computeLogRatio(point.score / surroundings.mixStrength,
+                                                  surroundings.usualProminence, -3, 0.5f);
+  const float attack = computeLogRatio(candidate.amplitude, surroundings.upcomingAmplitude, -2, 2);
+  const float continuity =
+      computeLogRatio(surroundings.contourFrameCount, kParameters.noiseContourFrames, -4, 0);
+  // These cues tell a melody from its accompaniment, so they do not apply to a line that is alone.
+  const float leadEvidence = kParameters.sectionWeight * sectionProminence +
+                             kParameters.registerWeight * std::min(point.registerDistance, 1.5f);
+  return kParameters.bias + (1 - candidate.spectrumShare) * leadEvidence +
+         kParameters.prominenceWeight * prominence + kParameters.attackWeight * attack +
+         kParameters.noiseWeight * continuity +
+         kParameters.fluctuationWeight * std::sqrt(point.contour.fluctuation) +
+         kParameters.durationWeight * std::log2(point.contour.frameCount) +
+         kParameters.tonalityWeight * candidate.tonality +
+         kParameters.exclusiveShareWeight * candidate.exclusiveShare;
+}
+
+std::vector<float> computeEvidence(std::span<const LinePoint> line) {
+  std::vector<WeightedValue> values(line.size());
+  const auto computeMeans = [&](float timeConstantFrames, auto getValue) {
+    for (std::size_t index = 0; index < line.size(); ++index) {
+      values[index] = getValue(index);
+    }
+    return computeLocalMeans(values, timeConstantFrames);
+  };
+  const auto mixStrengths = computeMeans(kParameters.mixTimeFrames, [&](std::size_t index) {
+    return WeightedValue{line[index].totalStrength, 1};
+  });
+  const auto usualProminences = computeMeans(kParameters.sectionTimeFrames, [&](std::size_t index) {
+    const float prominence = line[index].score > 0 ? line[index].score / mixStrengths[index] : 0;
+    return WeightedValue{prominence, prominence};
+  });
+  const auto contourFrameCounts = computeMeans(kParameters.noiseTimeFrames, [&](std::size_t index) {
+    return WeightedValue{line[index].contour.frameCount, line[index].candidate.salience};
+  });
+
+  std::vector<float> evidence(line.size(), -std::numeric_limits<float>::infinity());
+  float upcomingAmplitude = 0;
+  for (std::size_t index = line.size(); index-- > 0;) {
+    const LinePoint& point = line[index];
+    if (point.score == 0) {
+      upcomingAmplitude = 0;
+      continue;
+    }
+    upcomingAmplitude +=
+        (point.candidate.amplitude - upcomingAmplitude) / kParameters.attackTimeFrames;
+    evidence[index] = weighCues(point, {.mixStrength = mixStrengths[index],
+                                        .usualProminence = usualProminences[index],
+                                        .upcomingAmplitude = upcomingAmplitude,
+                                        .contourFrameCount = contourFrameCounts[index]});
+  }
+  return evidence;
+}
+
+}  // namespace
+
+// 1. Compare each frame with its surroundings and sum its weighted cues.
+// 2. Find the voiced intervals with the most evidence, less switchCost for each start and end. This
+//    is the Viterbi algorithm; with two states it needs only the lead of voiced over unvoiced.
+std::vector<bool> detectVoicing(std::span<const LinePoint> line) {
+  const float switchCost = kParameters.switchCost;
+  std::vector<float> margins = computeEvidence(line);
+  for (std::size_t index = 1; index < margins.size(); ++index) {
+    margins[index] += std::clamp(margins[index - 1], -switchCost, switchCost);
+  }
+  std::vector<bool> isVoiced(line.size());
+  float threshold = 0;
+  for (std::size_t index = line.size(); index-- > 0;) {
+    isVoiced[index] = margins[index] > threshold;
+    threshold = isVoiced[index] ? -switchCost : switchCost;
+  }
+  return isVoiced;
+}
+
+}  // namespace tunefelt
