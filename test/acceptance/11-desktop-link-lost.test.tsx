@@ -1,0 +1,18 @@
+import {screen} from '@testing-library/react-native';
+import {setUpDesktopSession} from '../support/setUpDesktopSession';
+
+const desktop = setUpDesktopSession();
+
+it('reads lost and stops vibrating 6 s after the host stops answering', async () => {
+  const {hapticEngine} = desktop.platform;
+  await desktop.startPlaying();
+  expect(hapticEngine.isVibrating()).toBe(true);
+
+  desktop.host.goQuiet();
+  await desktop.advanceSession(5500);
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+  await desktop.advanceSession(500);
+
+  expect(screen.getByText('Connection lost')).toBeOnTheScreen();
+  expect(hapticEngine.isVibrating()).toBe(false);
+});
