@@ -1,5 +1,5 @@
 // Writes the list behind Settings > Licences. Run it after a dependency changes.
-import {loadConfig, runBuild} from 'metro';
+import {buildGraph, loadConfig} from 'metro';
 import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {dependencies} from '../../package.json';
@@ -23,13 +23,12 @@ function unwrapParagraphs(text: string): string {
 
 async function listBundledPackages(platform: string): Promise<string[]> {
   const config = await loadConfig();
-  const {map} = await runBuild(
+  const graph = await buildGraph(
     {...config, reporter: {update: () => {}}},
-    {entry: 'index.js', platform, minify: false, sourceMap: true},
+    {entries: [path.resolve('index.js')], platform},
   );
-  const {sources}: {sources: string[]} = JSON.parse(map);
-  return sources.flatMap(
-    source => source.match(/^.*node_modules\/(?:@[^/]+\/)?[^/]+/) ?? [],
+  return [...graph.dependencies.keys()].flatMap(
+    modulePath => modulePath.match(/^.*node_modules\/(?:@[^/]+\/)?[^/]+/) ?? [],
   );
 }
 
