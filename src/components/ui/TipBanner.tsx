@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     backgroundColor: themes.dark.colors.raisedSurface,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
   },
-  message: {flex: 1, marginHorizontal: spacing.md},
+  message: {flex: 1, marginLeft: spacing.md, marginRight: 2},
   action: {maxWidth: '45%', paddingHorizontal: spacing.lg},
 });
