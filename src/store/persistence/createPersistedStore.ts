@@ -46,13 +46,16 @@ export function createPersistedStore<State>(
 
   async function writeUnsavedValue(): Promise<void> {
     const value = unsavedValue;
-    if (!value || persistenceStatus.getState().problem === 'unreadable') {
+    const {problem} = persistenceStatus.getState();
+    if (!value || problem === 'unreadable') {
       return;
     }
     unsavedValue = null;
     try {
       await storage.setItem(key, JSON.stringify(value));
-      persistenceStatus.setState({problem: null});
+      if (problem === 'writeFailed') {
+        persistenceStatus.setState({problem: null});
+      }
     } catch {
       unsavedValue ??= value;
       persistenceStatus.setState({problem: 'writeFailed'});
