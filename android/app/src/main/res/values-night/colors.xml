@@ -1,0 +1,4 @@
+<resources>
+    <!-- The background of src/theme/palettes.ts. -->
+    <color name="app_background">#000000</color>
+</resources>
