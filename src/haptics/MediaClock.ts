@@ -112,11 +112,12 @@ export class MediaClock {
   }
 
   private correctPosition({positionMs, capturedAtMs}: PositionSample): void {
-    const errorMs = positionMs - this.getPositionMs(capturedAtMs);
+    // The thresholds are in real time, which is what the user feels at every rate.
+    const errorMs = (positionMs - this.getPositionMs(capturedAtMs)) / this.rate;
     const isSettling =
       capturedAtMs - this.anchor.capturedAtMs < this.feed.settlingMs;
     if (!isSettling || Math.abs(errorMs) > MAX_SETTLING_ERROR_MS) {
-      this.correctionMs += this.filter.computeCorrectionMs(errorMs);
+      this.correctionMs += this.filter.computeCorrectionMs(errorMs) * this.rate;
     }
   }
 

@@ -4,8 +4,9 @@ import {PERCEPTIBLE_LEVEL} from './responseCurves';
 
 /** A shorter gap stays inside its segment, because a restart interrupts an Android motor for up to 80 ms. */
 export const MIN_SILENCE_MS = 80;
-const ATTACK_FRAME_COUNT = 3;
-const MIN_ATTACK_RISE = 0.04;
+// An attack or a release changes the level by this ratio within this many frames.
+const BOUNDARY_LEVEL_RATIO = 2;
+const BOUNDARY_FRAME_COUNT = 5;
 // Keeps the time of a frame inside that frame despite floating-point rounding.
 const ROUNDING_MARGIN = 1e-6;
 
@@ -73,24 +74,26 @@ export class LevelCurve {
     return null;
   }
 
-  /** Returns the start of the steepest rise of the range that is large enough to be a new note. */
-  findAttackMs(fromMs: number, toMs: number): number | null {
-    const lastOffset = this.getFrameOffset(toMs);
-    let attackMs = null;
-    let maxRise = MIN_ATTACK_RISE;
+  /** Returns the last time of the range that is just before an attack or just after a release. */
+  findLastNoteBoundaryMs(fromMs: number, toMs: number): number | null {
+    const firstOffset = this.getFrameOffset(fromMs);
     for (
-      let offset = this.getFrameOffset(fromMs);
-      offset <= lastOffset;
-      offset++
+      let offset = this.getFrameOffset(toMs);
+      offset > firstOffset;
+      offset--
     ) {
-      const rise =
-        this.getLevel(offset + ATTACK_FRAME_COUNT) - this.getLevel(offset);
-      if (rise >= maxRise) {
-        maxRise = rise;
-        attackMs = this.getFrameTimeMs(offset);
+      const nearbyLevel = Math.max(
+        this.getLevel(offset - BOUNDARY_FRAME_COUNT),
+        this.getLevel(offset + BOUNDARY_FRAME_COUNT),
+      );
+      if (
+        nearbyLevel >= PERCEPTIBLE_LEVEL &&
+        nearbyLevel > BOUNDARY_LEVEL_RATIO * this.getLevel(offset)
+      ) {
+        return this.getFrameTimeMs(offset);
       }
     }
-    return attackMs;
+    return null;
   }
 
   /** Returns the offset of the frame with the highest level of the range. */

@@ -1,5 +1,5 @@
 import type {ControlPoint, HapticLayer} from '@/haptics/engineTypes';
-import {BASS_SHARPNESS, isStrongTap} from '@/haptics/mixing';
+import {isStrongTap} from '@/haptics/mixing';
 import {
   MAX_SEGMENT_MS,
   MIN_SEGMENT_MS,
@@ -7,26 +7,13 @@ import {
   type BuildResult,
   type TimedEvent,
 } from './builderTypes';
-import {LevelCurve} from './LevelCurve';
+import type {LevelCurve} from './LevelCurve';
+import {createLayerCurve} from './mixedCurves';
 import {mapLevelToIntensity} from './responseCurves';
 import {INTENSITY_TOLERANCE, simplifyCurve} from './simplifyCurve';
 
 // Clipping can leave less of a segment than a motor can play.
 const MIN_EVENT_MS = 5;
-
-function createLayerCurve(
-  request: BuildRequest,
-  layer: HapticLayer,
-): LevelCurve {
-  const {mainIntensity, mainSharpness, bassIntensity} = request.frames;
-  const intensity = layer === 'main' ? mainIntensity : bassIntensity;
-  const gain = request.gains[layer];
-  return new LevelCurve(request, {
-    getLevel: frameOffset => gain * intensity[frameOffset],
-    getSharpness: frameOffset =>
-      layer === 'main' ? mainSharpness[frameOffset] : BASS_SHARPNESS,
-  });
-}
 
 function findSegmentEndMs(
   {taps}: BuildRequest,

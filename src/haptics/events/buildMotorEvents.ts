@@ -1,10 +1,8 @@
 import type {ControlPoint} from '@/haptics/engineTypes';
-import {BASS_SHARPNESS} from '@/haptics/mixing';
 import type {BuildRequest, BuildResult, TimedEvent} from './builderTypes';
-import {LevelCurve} from './LevelCurve';
+import {createCombinedCurve, createLayerCurve} from './mixedCurves';
 import {
   MIN_STEP_MS,
-  PULSE_HEADROOM,
   renderSegment,
   REST_MS,
   type StepGroup,
@@ -19,28 +17,6 @@ export interface MotorEncoder extends SegmentLimits {
   encodeSteps(groups: StepGroup[]): ControlPoint[];
 }
 
-/** The level is the root sum of squares of both layers; the sharpness is their weighted mean. */
-function createCombinedCurve(request: BuildRequest): LevelCurve {
-  const {mainIntensity, mainSharpness, bassIntensity} = request.frames;
-  const mainGain = request.gains.main * (1 - PULSE_HEADROOM);
-  const bassGain = request.gains.bass * (1 - PULSE_HEADROOM);
-  return new LevelCurve(request, {
-    getLevel: frameOffset => {
-      const main = mainGain * mainIntensity[frameOffset];
-      const bass = bassGain * bassIntensity[frameOffset];
-      return Math.sqrt(main * main + bass * bass);
-    },
-    getSharpness: frameOffset => {
-      const main = mainGain * mainIntensity[frameOffset];
-      const bass = bassGain * bassIntensity[frameOffset];
-      return main === 0
-        ? BASS_SHARPNESS
-        : (main * mainSharpness[frameOffset] + bass * BASS_SHARPNESS) /
-            (main + bass);
-    },
-  });
-}
-
 /** Builds non-overlapping continuous events that carry both layers and the taps, for a single motor. */
 export function buildMotorEvents(
   request: BuildRequest,
@@ -51,12 +27,16 @@ export function buildMotorEvents(
     return {events: [], cursors};
   }
 
-  const curve = createCombinedCurve(request);
+  const curves = {
+    combined: createCombinedCurve(request),
+    main: createLayerCurve(request, 'main'),
+    bass: createLayerCurve(request, 'bass'),
+  };
   const events: TimedEvent[] = [];
   let pulses = createPulses(request.taps);
   let cursorMs = cursors.main;
   while (cursorMs < untilMs) {
-    const onsetMs = curve.findOnsetMs(cursorMs, untilMs);
+    const onsetMs = curves.combined.findOnsetMs(cursorMs, untilMs);
     const pulseMs = pulses[0]?.timeMs ?? Infinity;
     if (Math.min(onsetMs, pulseMs) >= untilMs) {
       cursorMs = untilMs;
@@ -65,12 +45,14 @@ export function buildMotorEvents(
     // The layers start first only when a step and a rest fit before the pulse.
     const startMs =
       pulseMs - REST_MS - onsetMs < MIN_STEP_MS ? pulseMs : onsetMs;
-    const plan = planMotorSegment(curve, pulses, startMs, encoder);
+    const plan = planMotorSegment(curves, pulses, startMs, encoder);
     events.push({
       type: 'continuous',
       startMs: startMs - encoder.attackMs,
       layer: 'main',
-      points: encoder.encodeSteps(renderSegment(curve, plan, gains.taps)),
+      points: encoder.encodeSteps(
+        renderSegment(curves.combined, plan, gains.taps),
+      ),
     });
     pulses = pulses.slice(plan.pulses.length);
     cursorMs = plan.nextMs;
