@@ -21,7 +21,10 @@ export type TrackMessage =
 
 /** Sent by the page. `mediaStopped` covers a pause, a seek, a stall and the end. */
 export type PageMessage =
-  TrackMessage | MediaPlayingMessage | {type: 'mediaStopped'};
+  | TrackMessage
+  | MediaPlayingMessage
+  | {type: 'mediaStopped'}
+  | {type: 'fullScreenChanged'; isFullScreen: boolean};
 
 /** Sent by the app. */
 export type PageCommand =
@@ -29,6 +32,7 @@ export type PageCommand =
   | {type: 'reportTrack'; knownTrackId: string | null}
   | {type: 'followMedia'; trackId: string; durationMs: number}
   | {type: 'pauseMedia'}
+  | {type: 'exitFullScreen'}
   | {type: 'logError'; message: string};
 
 export function createCommandScript(command: PageCommand): string {

@@ -2,13 +2,14 @@ import {z} from 'zod';
 import type {PageMessage} from './pageProtocol';
 import {MAX_TRACK_DURATION_MS, MAX_TRACK_SIZE_BYTES} from './track/hapticTrack';
 
-const MAX_URL_LENGTH = 8192;
+const MAX_ENVELOPE_LENGTH = 8192;
 // The range that Chromium accepts for `playbackRate`.
 const MIN_PLAYBACK_RATE = 1 / 16;
 const MAX_PLAYBACK_RATE = 16;
 
 /** Escaping a track's quotes and line breaks can at most double its length. */
-export const MAX_MESSAGE_LENGTH = 2 * (MAX_TRACK_SIZE_BYTES + MAX_URL_LENGTH);
+export const MAX_MESSAGE_LENGTH =
+  2 * MAX_TRACK_SIZE_BYTES + MAX_ENVELOPE_LENGTH;
 
 const trackIdSchema = z.string().max(64);
 
@@ -22,6 +23,7 @@ const pageMessageSchema: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
     sourceUrl: z.string(),
     text: z.string(),
   }),
+  z.object({type: z.literal('fullScreenChanged'), isFullScreen: z.boolean()}),
   z.object({type: z.literal('mediaStopped')}),
   z.object({
     type: z.literal('mediaPlaying'),

@@ -82,6 +82,9 @@ function runCommand(command: PageCommand): void {
       listMediaElements().forEach(media => media.pause());
       currentTrack?.listCandidateMedia().forEach(media => media.pause());
       break;
+    case 'exitFullScreen':
+      document.exitFullscreen();
+      break;
     case 'logError':
       logError(command.message);
       break;
@@ -95,6 +98,12 @@ function installPageScript(): void {
     runCommand((event as CustomEvent<PageCommand>).detail),
   );
   window.addEventListener('pagehide', () => postToApp({type: 'noTrack'}));
+  document.addEventListener('fullscreenchange', () =>
+    postToApp({
+      type: 'fullScreenChanged',
+      isFullScreen: document.fullscreenElement !== null,
+    }),
+  );
   document.addEventListener('play', handleMediaStart, {capture: true});
   new MutationObserver(() => updateCurrentTrack()).observe(document, {
     subtree: true,

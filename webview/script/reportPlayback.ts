@@ -11,6 +11,8 @@ const MEDIA_EVENT_TYPES = [
   'ended',
   'emptied',
   'error',
+  // This event continues when a full-screen player makes the browser throttle the page's timers.
+  'timeupdate',
 ];
 
 function isAdvancing(media: HTMLMediaElement): boolean {

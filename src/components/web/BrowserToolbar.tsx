@@ -51,6 +51,7 @@ export function BrowserToolbar({
         />
       )}
       <View style={[styles.pill, {backgroundColor: colors.tonalFill}]}>
+        {isLoading && <LoadProgressBar progress={loadProgress} />}
         <SpringPressable
           aria-label={`Web address: ${host}${indicator.suffix}`}
           accessibilityHint="Changes the address and shows your bookmarks"
@@ -76,7 +77,6 @@ export function BrowserToolbar({
             isLoading ? session.stopLoading() : session.reloadPage()
           }
         />
-        {isLoading && <LoadProgressBar progress={loadProgress} />}
       </View>
       <BookmarkButton location={location} />
       <DesktopSessionButton />

@@ -5,9 +5,9 @@ import {useTheme} from '@/theme/ThemeContext';
 import {animations} from '@/theme/tokens';
 
 // The bar is visible from the first moment, before the server has answered.
-const MIN_PERCENT = 12;
+const MIN_PERCENT = 20;
 
-/** A line along the bottom edge of its parent. */
+/** Fills its parent from the left. */
 export function LoadProgressBar({progress}: {progress: number}): ReactElement {
   const {colors} = useTheme();
   const percent = Math.round(progress * 100);
@@ -22,11 +22,15 @@ export function LoadProgressBar({progress}: {progress: number}): ReactElement {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, {backgroundColor: colors.accent}, widthStyle]}
+      style={[
+        styles.bar,
+        {backgroundColor: colors.tonalFill, borderBottomColor: colors.accent},
+        widthStyle,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {position: 'absolute', left: 0, bottom: 0, height: 2},
+  bar: {position: 'absolute', top: 0, left: 0, bottom: 0, borderBottomWidth: 2},
 });

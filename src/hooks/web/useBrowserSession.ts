@@ -18,11 +18,11 @@ export function useBrowserSession(): BrowserSession {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
 
-  useBackButton(isFocused && !isStartPage, () => session.goBack());
+  useBackButton(isFocused && !isStartPage, () => session.handleBackButton());
 
   useEffect(() => {
     if (!isFocused || !isForeground) {
-      session.haptics.pauseMedia();
+      session.bridge.pauseMedia();
     }
   }, [session, isFocused, isForeground]);
 

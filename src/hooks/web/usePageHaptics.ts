@@ -4,7 +4,7 @@ import {useHapticPlayback} from '@/hooks/haptics/useHapticPlayback';
 import {useDeviceCheck} from '@/hooks/useDeviceCheck';
 import {useSetting} from '@/hooks/useSetting';
 import type {BrowserSession} from '@/services/web/BrowserSession';
-import type {TrackStatus} from '@/services/web/PageHaptics';
+import type {TrackStatus} from '@/services/web/PageBridge';
 
 interface PageHapticsControls {
   status: TrackStatus | 'noEngine';
@@ -20,7 +20,7 @@ interface PageHapticsControls {
 
 /** Plays the page's track while the switch is on and the Web tab is visible. */
 export function usePageHaptics(session: BrowserSession): PageHapticsControls {
-  const {store, clock} = session.haptics;
+  const {store, clock} = session.bridge;
   const state = useStore(store);
   const isPageLoading = useStore(session.store, page => page.loadProgress < 1);
   const {supportsHaptics} = useDeviceCheck();

@@ -11,7 +11,7 @@ import type {
 import {showErrorMessage} from '@/services/userMessages';
 import type {ReadonlyStore} from '@/types/subscription';
 import {DEMO_PAGE_HTML} from './demoPage.generated';
-import {PageHaptics} from './PageHaptics';
+import {PageBridge} from './PageBridge';
 
 // The .example domain is reserved, so no real site can share this origin.
 const DEMO_PAGE_ORIGIN = 'https://tunefelt.example';
@@ -44,7 +44,7 @@ export class BrowserSession {
     loadProgress: 1,
   }));
   readonly view: {current: BrowserViewHandle | null} = {current: null};
-  readonly haptics = new PageHaptics(command =>
+  readonly bridge = new PageBridge(command =>
     this.view.current?.sendCommand(command),
   );
   readonly viewEvents: BrowserViewEvents = {
@@ -56,8 +56,7 @@ export class BrowserSession {
         url,
       ),
     onUnhandledLink: url => this.openUrl(url),
-    onMessage: (text, senderUrl) =>
-      this.haptics.receiveMessage(text, senderUrl),
+    onMessage: (text, senderUrl) => this.bridge.receiveMessage(text, senderUrl),
   };
   private readonly networkState: ReadonlyStore<NetworkState>;
   private committedUrl: string | null = null;
@@ -94,6 +93,12 @@ export class BrowserSession {
     }
   }
 
+  handleBackButton(): void {
+    if (!this.bridge.exitFullScreen()) {
+      this.goBack();
+    }
+  }
+
   goForward(): void {
     this.view.current?.goForward();
   }
@@ -115,7 +120,7 @@ export class BrowserSession {
 
   closePage(): void {
     this.committedUrl = null;
-    this.haptics.setPageUrl(null);
+    this.bridge.setPageUrl(null);
     this.store.setState(this.store.getInitialState());
   }
 
@@ -134,10 +139,10 @@ export class BrowserSession {
   private loadRequest(request: PageRequest): void {
     if (this.canReuseView(request)) {
       // The toolbar keeps the visible page's address until the new page commits.
-      this.haptics.pauseMedia();
+      this.bridge.pauseMedia();
     } else {
       this.viewKey += 1;
-      this.haptics.setPageUrl(null);
+      this.bridge.setPageUrl(null);
       this.store.setState({location: createLocation(request.url)});
     }
     this.store.setState({
@@ -160,14 +165,14 @@ export class BrowserSession {
 
   private commitLocation(location: PageLocation): void {
     this.committedUrl = getWebOrigin(location.url) ? location.url : null;
-    this.haptics.setPageUrl(location.url);
+    this.bridge.setPageUrl(location.url);
     this.store.setState({location});
   }
 
   /** Unmounts the web view, which is unusable after a crash. */
   private showFailure(reason: PageFailureReason, url: string): void {
     const previousUrl = this.committedUrl === url ? null : this.committedUrl;
-    this.haptics.setPageUrl(null);
+    this.bridge.setPageUrl(null);
     this.store.setState({
       content: {kind: 'failure', reason, previousUrl},
       location: createLocation(url),

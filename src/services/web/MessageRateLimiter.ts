@@ -1,7 +1,7 @@
 import {MAX_MESSAGE_LENGTH} from '@/formats/parsePageMessage';
 
 export const RATE_WINDOW_MS = 5000;
-// Playback needs 10 messages a second, and dragging a seek bar up to 60.
+// Playback needs about 15 messages a second, and dragging a seek bar up to 60.
 const MAX_MESSAGE_COUNT = 500;
 const MAX_TOTAL_LENGTH = 2 * MAX_MESSAGE_LENGTH;
 

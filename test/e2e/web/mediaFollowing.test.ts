@@ -113,12 +113,24 @@ describe('the clock', () => {
 });
 
 it('pauses the media on command', async () => {
-  const {page, haptics} = await openPlayingFilm();
+  const {page, bridge} = await openPlayingFilm();
 
-  haptics.pauseMedia();
+  bridge.pauseMedia();
 
   await waitUntil(async () =>
     expect(await page.evaluate('film.paused')).toBe(true),
+  );
+});
+
+it('leaves full screen on command', async () => {
+  const {page, bridge, messageTypes} = await openSite(FILM);
+  await page.evaluate('film.requestFullscreen()');
+  await waitUntil(() => expect(messageTypes).toContain('fullScreenChanged'));
+
+  bridge.exitFullScreen();
+
+  await waitUntil(async () =>
+    expect(await page.evaluate('document.fullscreenElement')).toBeNull(),
   );
 });
 

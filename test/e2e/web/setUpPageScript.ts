@@ -1,7 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {createCommandScript} from '@/formats/pageProtocol';
 import {PAGE_SCRIPT} from '@/platform/pageScript.generated';
-import {PageHaptics} from '@/services/web/PageHaptics';
+import {PageBridge} from '@/services/web/PageBridge';
 import {startSiteServer} from '../../../scripts/web/startSiteServer';
 import {setUpBrowser} from '../support/setUpBrowser';
 
@@ -26,7 +26,7 @@ export async function waitUntil(assertion) {
   return assertion();
 }
 
-/** Connects the committed page script in Chromium to the app's `PageHaptics`, as a web view does. */
+/** Connects the committed page script in Chromium to the app's `PageBridge`, as a web view does. */
 export function setUpPageScript() {
   const {openPage} = setUpBrowser();
   let site;
@@ -52,36 +52,34 @@ export function setUpPageScript() {
     const consoleMessages = [];
     const messageTypes = [];
     // A web view also drops a command when its page is closing.
-    const haptics = new PageHaptics(command =>
+    const bridge = new PageBridge(command =>
       page.evaluate(createCommandScript(command)).catch(() => {}),
     );
     page.on('console', message => consoleMessages.push(message.text()));
     await page.exposeFunction('postToApp', text => {
       messageTypes.push(JSON.parse(text).type);
-      haptics.receiveMessage(text, site.origin);
+      bridge.receiveMessage(text, site.origin);
     });
     await page.addInitScript('ReactNativeWebView = {postMessage: postToApp}');
     if (isInjectedEarly) {
       await page.addInitScript(PAGE_SCRIPT);
     }
-    haptics.setPageUrl(site.origin);
+    bridge.setPageUrl(site.origin);
     await page.goto(site.origin, {waitUntil: 'domcontentloaded'});
     await page.evaluate(PAGE_SCRIPT);
 
     return {
       page,
-      haptics,
-      clock: haptics.clock,
+      bridge,
+      clock: bridge.clock,
       messageTypes,
       waitForStatus: expectedStatus =>
         waitUntil(() =>
-          expect(haptics.store.getState().trackStatus).toBe(expectedStatus),
+          expect(bridge.store.getState().trackStatus).toBe(expectedStatus),
         ),
       waitForTrack: durationMs =>
         waitUntil(() =>
-          expect(haptics.store.getState().timeline?.durationMs).toBe(
-            durationMs,
-          ),
+          expect(bridge.store.getState().timeline?.durationMs).toBe(durationMs),
         ),
       waitForConsoleText: text =>
         waitUntil(() => expect(consoleMessages.join('\n')).toContain(text)),

@@ -15,6 +15,12 @@ async function renderView(request = {url: PAGE_URL}) {
   return {...events, webView: screen.root.props};
 }
 
+it('marks the user agent', async () => {
+  const {webView} = await renderView();
+
+  expect(webView.applicationNameForUserAgent).toMatch(/^Tunefelt\/[\d.]+$/);
+});
+
 it.each([
   [{url: 'https://films.example/next', isTopFrame: true}, true],
   [{url: 'http://films.example/'}, true],

@@ -103,6 +103,18 @@ it("returns from the first page to the start page on Android's back button", asy
   expect(screen.getByText('Try a haptic page')).toBeOnTheScreen();
 });
 
+it("only leaves full screen on Android's back button during a full-screen video", async () => {
+  const {webBrowser, pressBackButton} = await openPage();
+  webBrowser.postMessage({type: 'fullScreenChanged', isFullScreen: true});
+
+  await act(() => pressBackButton());
+
+  expect(webBrowser.handle.sendCommand).toHaveBeenLastCalledWith({
+    type: 'exitFullScreen',
+  });
+  expect(screen.getByTestId('browser-view')).toBeOnTheScreen();
+});
+
 describe('a link', () => {
   it('to a new window opens in the same view', async () => {
     const {webBrowser} = await openPage();

@@ -1,6 +1,6 @@
 import {MAX_MESSAGE_LENGTH} from '@/formats/parsePageMessage';
 import {RATE_WINDOW_MS} from '@/services/web/MessageRateLimiter';
-import {PageHaptics} from '@/services/web/PageHaptics';
+import {PageBridge} from '@/services/web/PageBridge';
 
 const PAGE_URL = 'https://films.example/night-tide';
 const TRACK_MESSAGE = {
@@ -10,11 +10,11 @@ const TRACK_MESSAGE = {
   text: '{"durationMs": 9000, "events": []}',
 };
 
-let haptics;
+let bridge;
 let sendCommand;
 
 function postMessage(message, senderUrl = PAGE_URL) {
-  haptics.receiveMessage(JSON.stringify(message), senderUrl);
+  bridge.receiveMessage(JSON.stringify(message), senderUrl);
 }
 
 function reportPosition(fields = {}) {
@@ -28,7 +28,7 @@ function reportPosition(fields = {}) {
 }
 
 function getTrackStatus() {
-  return haptics.store.getState().trackStatus;
+  return bridge.store.getState().trackStatus;
 }
 
 function exceedRateLimit() {
@@ -40,8 +40,8 @@ function exceedRateLimit() {
 beforeEach(() => {
   jest.useFakeTimers();
   sendCommand = jest.fn();
-  haptics = new PageHaptics(sendCommand);
-  haptics.setPageUrl(PAGE_URL);
+  bridge = new PageBridge(sendCommand);
+  bridge.setPageUrl(PAGE_URL);
 });
 
 describe('a track', () => {
@@ -71,13 +71,13 @@ describe('a track', () => {
 
     postMessage(TRACK_MESSAGE);
 
-    expect(haptics.clock.isRunning()).toBe(true);
+    expect(bridge.clock.isRunning()).toBe(true);
   });
 
   it('is checked with the page after each navigation', () => {
     postMessage(TRACK_MESSAGE);
 
-    haptics.setPageUrl('https://films.example/next');
+    bridge.setPageUrl('https://films.example/next');
 
     expect(sendCommand).toHaveBeenLastCalledWith({
       type: 'reportTrack',
@@ -90,7 +90,7 @@ describe('the clock', () => {
   it('accounts for the delivery time of a position', () => {
     reportPosition({capturedAtEpochMs: Date.now() - 80});
 
-    expect(haptics.clock.getPositionMs()).toBe(1080);
+    expect(bridge.clock.getPositionMs()).toBe(1080);
   });
 
   it('runs at the playback rate', () => {
@@ -98,7 +98,7 @@ describe('the clock', () => {
 
     jest.advanceTimersByTime(100);
 
-    expect(haptics.clock.getPositionMs()).toBe(1200);
+    expect(bridge.clock.getPositionMs()).toBe(1200);
   });
 
   it('stops when the page stops reporting', () => {
@@ -106,7 +106,7 @@ describe('the clock', () => {
 
     jest.advanceTimersByTime(1000);
 
-    expect(haptics.clock.isRunning()).toBe(false);
+    expect(bridge.clock.isRunning()).toBe(false);
   });
 });
 
@@ -123,7 +123,7 @@ describe('a message is ignored', () => {
   });
 
   it('on a page without a web origin', () => {
-    haptics.setPageUrl('about:blank');
+    bridge.setPageUrl('about:blank');
 
     postMessage(TRACK_MESSAGE, 'about:blank');
 
@@ -139,7 +139,7 @@ describe('a message is ignored', () => {
   it('when it is not JSON', () => {
     postMessage(TRACK_MESSAGE);
 
-    haptics.receiveMessage('ready', PAGE_URL);
+    bridge.receiveMessage('ready', PAGE_URL);
 
     expect(getTrackStatus()).toBe('ready');
   });
@@ -153,7 +153,7 @@ describe('a message is ignored', () => {
   ])('with the field %j', fields => {
     reportPosition(fields);
 
-    expect(haptics.clock.isRunning()).toBe(false);
+    expect(bridge.clock.isRunning()).toBe(false);
   });
 });
 
@@ -174,13 +174,13 @@ describe('the rate limit', () => {
 
     exceedRateLimit();
 
-    expect(haptics.clock.isRunning()).toBe(false);
+    expect(bridge.clock.isRunning()).toBe(false);
   });
 
   it('refuses a track after too much data', () => {
     const longText = 'x'.repeat(MAX_MESSAGE_LENGTH);
-    haptics.receiveMessage(longText, PAGE_URL);
-    haptics.receiveMessage(longText, PAGE_URL);
+    bridge.receiveMessage(longText, PAGE_URL);
+    bridge.receiveMessage(longText, PAGE_URL);
 
     postMessage(TRACK_MESSAGE);
 

@@ -46,7 +46,7 @@ const DEFAULT_CHOICES: SiteChoices = {
 };
 
 /** Turns the untrusted messages of the current page into a timeline and a media clock. */
-export class PageHaptics {
+export class PageBridge {
   readonly clock = new MediaClock(CLOCK_FEEDS.webPage);
   readonly store = createStore<TrackState & SiteChoices>(() => ({
     ...NO_TRACK,
@@ -56,6 +56,7 @@ export class PageHaptics {
   private rateLimiter = new MessageRateLimiter();
   private suspensionTimer: ReturnType<typeof setTimeout> | undefined;
   private pageOrigin: string | null = null;
+  private isFullScreen = false;
 
   constructor(sendCommand: (command: PageCommand) => void) {
     this.sendCommand = sendCommand;
@@ -66,6 +67,7 @@ export class PageHaptics {
     const origin = url === null ? null : getWebOrigin(url);
     if (origin !== this.pageOrigin) {
       this.pageOrigin = origin;
+      this.isFullScreen = false;
       this.store.setState(DEFAULT_CHOICES);
       this.clearTrack();
       this.resetRateLimit();
@@ -77,6 +79,16 @@ export class PageHaptics {
   pauseMedia(): void {
     this.clock.stop();
     this.sendCommand({type: 'pauseMedia'});
+  }
+
+  /** Returns false when the page is not in full screen. */
+  exitFullScreen(): boolean {
+    if (!this.isFullScreen) {
+      return false;
+    }
+    this.isFullScreen = false;
+    this.sendCommand({type: 'exitFullScreen'});
+    return true;
   }
 
   receiveMessage(text: string, senderUrl: string): void {
@@ -109,6 +121,8 @@ export class PageHaptics {
         return this.clock.stop();
       case 'mediaPlaying':
         return this.updateClock(message);
+      case 'fullScreenChanged':
+        this.isFullScreen = message.isFullScreen;
     }
   }
 
