@@ -35,7 +35,7 @@
         <span id="time" aria-hidden="true"></span>
       </div>
       <h1>Night tide</h1>
-      <p>A short film. Turn on haptics, then press play.</p>
+      <p>Turn on haptics, then press play.</p>
       <ul>
         <li id="rumble"><b>Rumble</b> <span>Waves and booms</span></li>
         <li id="buzz"><b>Buzz</b> <span>Rising rockets</span></li>

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {useTheme} from '@/theme/ThemeContext';
-import {animations} from '@/theme/tokens';
+import {animations, radii, spacing} from '@/theme/tokens';
 
 // The bar is visible from the first moment, before the server has answered.
-const MIN_PERCENT = 20;
+const MIN_PERCENT = 15;
 
-/** Fills its parent from the left. */
+/** A line along the straight part of the bottom edge of the address pill. */
 export function LoadProgressBar({progress}: {progress: number}): ReactElement {
   const {colors} = useTheme();
   const percent = Math.round(progress * 100);
@@ -15,22 +15,28 @@ export function LoadProgressBar({progress}: {progress: number}): ReactElement {
     width: withTiming(`${Math.max(percent, MIN_PERCENT)}%`, animations.fade),
   }));
   return (
-    <Animated.View
+    <View
       accessible
       role="progressbar"
       aria-label="Loading page"
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[
-        styles.bar,
-        {backgroundColor: colors.tonalFill, borderBottomColor: colors.accent},
-        widthStyle,
-      ]}
-    />
+      style={[styles.track, {backgroundColor: colors.strongFill}]}>
+      <Animated.View
+        style={[styles.bar, {backgroundColor: colors.accent}, widthStyle]}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {position: 'absolute', top: 0, left: 0, bottom: 0, borderBottomWidth: 2},
+  track: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    bottom: 0,
+    borderRadius: radii.pill,
+  },
+  bar: {height: 3, borderRadius: radii.pill},
 });

@@ -1,3 +1,4 @@
+import './defineDisposeSymbol';
 import {
   getEngineCalls,
   pressControl,
