@@ -1,11 +1,9 @@
 #include "analyser.h"
 
 #include <algorithm>
-#include <cmath>
 
-#include "bass/bass_meter.h"
-#include "input/pcm_sequencer.h"
-#include "melody/melody_tracker.h"
+#include "analysis_builder.h"
+#include "measurement_pipeline.h"
 
 namespace tunefelt {
 namespace {
@@ -36,65 +34,8 @@ AnalysisStatus validateChunk(const PcmChunk& chunk, std::int64_t maxDurationMs) 
 
 }  // namespace
 
-class Analyser::Pipeline {
- public:
-  PcmSequencer sequencer{[this](const AnalysisSignals& signals) {
-    melodyTracker_.appendSamples(signals.mono);
-    bassMeter_.appendSamples(signals.bassMid, signals.bassSide);
-    for (const float sample : signals.mono) {
-      if (sampleCount_++ % kSamplesPerFrame == 0) {
-        powers_.push_back(0);
-      }
-      powers_.back() += sample * sample / kSamplesPerFrame;
-    }
-  }};
-
-  HapticAnalysis buildAnalysis() {
-    sequencer.flushSignals();
-    HapticAnalysis analysis;
-    analysis.durationMs = static_cast<std::int32_t>(sequencer.getEndTimeUs() / 1000);
-    const std::size_t frameCount = powers_.size();
-    if (frameCount == 0) {
-      return analysis;
-    }
-    std::vector<float> sortedPowers = powers_;
-    std::sort(sortedPowers.begin(), sortedPowers.end());
-    const float level = std::max(std::sqrt(sortedPowers[frameCount * 19 / 20]), 0.001f);
-    const auto computeIntensity = [level](float amplitude) {
-      return amplitude < 0.02f * level ? 0.0f : std::min(1.0f, std::sqrt(amplitude / level));
-    };
-    for (const MelodyFrame& frame : melodyTracker_.finishTracking()) {
-      analysis.mainCurve.push_back(
-          {frame.pitchHz > 0 ? computeIntensity(frame.amplitude) : 0,
-           std::clamp(0.2f + 0.8f * (frame.pitchHz - 80) / 920, 0.2f, 1.0f)});
-    }
-    for (const float amplitude : bassMeter_.finishMeasurement(frameCount)) {
-      analysis.bassCurve.push_back(computeIntensity(amplitude));
-    }
-    float decayedPower = 0;
-    for (std::size_t index = 0; index < frameCount; ++index) {
-      const auto timeMs = static_cast<std::int32_t>(index * kFrameDurationMs);
-      const float strength = computeIntensity(std::sqrt(powers_[index]));
-      if (powers_[index] > 2 * decayedPower && strength > 0 &&
-          (analysis.transients.empty() || timeMs - analysis.transients.back().timeMs >= 60)) {
-        analysis.transients.push_back({timeMs, strength, TransientType::onset});
-      }
-      decayedPower = std::max(0.85f * decayedPower, powers_[index]);
-      std::uint8_t& point = analysis.loudnessOverview[index * kOverviewPointCount / frameCount];
-      point = std::max(point, static_cast<std::uint8_t>(255 * strength * strength));
-    }
-    return analysis;
-  }
-
- private:
-  MelodyTracker melodyTracker_;
-  BassMeter bassMeter_;
-  std::vector<float> powers_;
-  std::int64_t sampleCount_ = 0;
-};
-
 Analyser::Analyser(const AnalyserOptions& options)
-    : options_(options), pipeline_(std::make_unique<Pipeline>()) {}
+    : options_(options), pipeline_(std::make_unique<MeasurementPipeline>()) {}
 
 Analyser::~Analyser() = default;
 
@@ -106,9 +47,9 @@ AnalysisStatus Analyser::appendPcm(const PcmChunk& chunk) {
   if (status_ != AnalysisStatus::ok || chunk.samples.empty()) {
     return status_;
   }
-  pipeline_->sequencer.appendChunk(chunk);
+  pipeline_->appendChunk(chunk);
   if (options_.expectedDurationMs > 0) {
-    const std::int64_t endTimeMs = pipeline_->sequencer.getEndTimeUs() / 1000;
+    const std::int64_t endTimeMs = pipeline_->getEndTimeMs();
     progressPercent_ =
         static_cast<int>(std::min<std::int64_t>(99, 100 * endTimeMs / options_.expectedDurationMs));
   }
@@ -122,7 +63,8 @@ AnalysisStatus Analyser::finishAnalysis(HapticAnalysis& analysis) {
   if (status_ != AnalysisStatus::ok) {
     return status_;
   }
-  analysis = pipeline_->buildAnalysis();
+  const Measurements measurements = pipeline_->finishMeasurement();
+  analysis = buildAnalysis(measurements, static_cast<std::int32_t>(pipeline_->getEndTimeMs()));
   pipeline_.reset();
   status_ = AnalysisStatus::invalidArgument;
   progressPercent_ = 100;

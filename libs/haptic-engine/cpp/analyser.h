@@ -9,6 +9,8 @@
 
 namespace tunefelt {
 
+class MeasurementPipeline;
+
 // The JNI and WebAssembly bindings pass these values as integers.
 enum class AnalysisStatus : std::uint8_t {
   ok = 0,
@@ -45,10 +47,8 @@ class Analyser {
   void requestCancellation() { isCancellationRequested_ = true; }
 
  private:
-  class Pipeline;
-
   AnalyserOptions options_;
-  std::unique_ptr<Pipeline> pipeline_;
+  std::unique_ptr<MeasurementPipeline> pipeline_;
   AnalysisStatus status_ = AnalysisStatus::ok;
   std::atomic<int> progressPercent_ = 0;
   std::atomic<bool> isCancellationRequested_ = false;

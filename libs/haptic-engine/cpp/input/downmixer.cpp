@@ -2,6 +2,7 @@
 
 #include <algorithm>
 
+#include "dsp/difference_energy.h"
 #include "dsp/simd.h"
 
 namespace tunefelt {
@@ -31,16 +32,6 @@ void sanitiseSamples(std::span<float> samples) {
     const Float4 clamped = getLaneMinima(getLaneMaxima(lanes, -maxSample), maxSample);
     storeFloat4(&samples[index], isUsable ? clamped : Float4{});
   }
-}
-
-// Energy of the first difference, in which a voice outweighs a louder bass.
-float computeTrebleEnergy(std::span<const float> samples) {
-  Float4 energy{};
-  for (std::size_t index = 1; index + kLaneCount <= samples.size(); index += kLaneCount) {
-    const Float4 difference = loadFloat4(&samples[index]) - loadFloat4(&samples[index - 1]);
-    energy += difference * difference;
-  }
-  return sumLanes(energy);
 }
 
 }  // namespace
@@ -82,8 +73,9 @@ void Downmixer::splitFrontPair(std::size_t sampleFrameCount) {
 }
 
 void Downmixer::correctPolarity() {
-  midTrebleEnergy_ = midTrebleEnergy_ * kParameters.energyDecay + computeTrebleEnergy(mid_);
-  sideTrebleEnergy_ = sideTrebleEnergy_ * kParameters.energyDecay + computeTrebleEnergy(side_);
+  // In the treble, a voice outweighs a louder bass.
+  midTrebleEnergy_ = midTrebleEnergy_ * kParameters.energyDecay + computeDifferenceEnergy(mid_);
+  sideTrebleEnergy_ = sideTrebleEnergy_ * kParameters.energyDecay + computeDifferenceEnergy(side_);
   const bool wasPolarityInverted = isPolarityInverted_;
   if (sideTrebleEnergy_ > kParameters.polarityChangeRatio * midTrebleEnergy_) {
     isPolarityInverted_ = true;

@@ -84,6 +84,7 @@ void PcmConverter::convertBlock(std::span<const float> interleavedSamples) {
 }
 
 void PcmConverter::emitSignals() {
+  dcBlocker_.filterInPlace(signals_.mono);
   consumeSignals_(signals_);
   signals_.mono.clear();
   signals_.bassMid.clear();

@@ -6,6 +6,7 @@
 #include <span>
 #include <vector>
 
+#include "dsp/dc_blocker.h"
 #include "dsp/resampler.h"
 #include "input/downmixer.h"
 
@@ -13,7 +14,7 @@ namespace tunefelt {
 
 // The next samples of the three continuous signals that the analysis stages read.
 struct AnalysisSignals {
-  // At kAnalysisSampleRateHz.
+  // At kAnalysisSampleRateHz, without DC.
   std::vector<float> mono;
   // At kBassSampleRateHz.
   std::vector<float> bassMid;
@@ -57,6 +58,7 @@ class PcmConverter {
   Resampler monoResampler_;
   Resampler bassMidResampler_;
   Resampler bassSideResampler_;
+  DcBlocker dcBlocker_;
   AnalysisSignals signals_;
 };
 

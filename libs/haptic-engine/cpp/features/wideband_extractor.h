@@ -1,0 +1,33 @@
+#pragma once
+
+#include <array>
+#include <cstddef>
+#include <span>
+
+#include "features/frame_features.h"
+#include "features/power_spectrum.h"
+
+namespace tunefelt {
+
+class WidebandExtractor {
+ public:
+  static constexpr std::size_t kWindowSize = 512;
+  // Each band is 4 bins, or 125 Hz, wide.
+  static constexpr std::size_t kBandCount = 64;
+  using Bands = std::array<float, kBandCount>;
+
+  WidebandExtractor();
+
+  // Appends the features of the next frame, whose window is `samples`.
+  void extractFrame(std::span<const float> samples, WidebandFeatures& features);
+
+ private:
+  PowerSpectrum spectrum_{kWindowSize, kWindowSize / 2};
+  MaskingFloor maskingFloor_;
+  Bands fluxWeights_{};
+  Bands vowelWeights_{};
+  // The band powers of the last three frames, newest first.
+  std::array<Bands, 3> history_{};
+};
+
+}  // namespace tunefelt

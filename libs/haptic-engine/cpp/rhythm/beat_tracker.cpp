@@ -1,0 +1,125 @@
+#include "rhythm/beat_tracker.h"
+
+#include <algorithm>
+#include <cmath>
+#include <cstdint>
+#include <span>
+
+#include "dsp/moving_statistics.h"
+#include "rhythm/tempo_estimator.h"
+
+namespace tunefelt {
+namespace {
+
+struct BeatParameters {
+  // Radii in frames.
+  std::size_t baselineRadius = 15;
+  std::size_t normalisationRadius = 300;
+  // Beside 1 for the magnitude flux. Loud sounds mark the beat, while hi-hats and strums, which the
+  // logarithmic fluxes favour, are as often between beats.
+  float percussivePhaseWeight = 0.25f;
+  float notePhaseWeight = 0.25f;
+  // Range of a beat interval, relative to the tempo's period.
+  float minIntervalRatio = 0.7f;
+  float maxIntervalRatio = 1.4f;
+  // Cost of the squared relative deviation of an interval from the period.
+  float tightness = 300;
+};
+constexpr BeatParameters kParameters;
+
+// Scales `values` to a local RMS of 1, so that quiet and loud passages count equally.
+FrameSeries normaliseLocally(FrameSeries values) {
+  FrameSeries squares(values.size());
+  std::ranges::transform(values, values, squares.begin(), std::multiplies());
+  squares = computeMovingMean(squares, kParameters.normalisationRadius);
+  for (std::size_t frame = 0; frame < values.size(); ++frame) {
+    values[frame] /= std::sqrt(squares[frame]) + 1e-9f;
+  }
+  return values;
+}
+
+// Returns the part of `flux` above its local mean, normalised.
+FrameSeries extractAccents(std::span<const float> flux) {
+  FrameSeries accents = computeMovingMean(flux, kParameters.baselineRadius);
+  for (std::size_t frame = 0; frame < flux.size(); ++frame) {
+    accents[frame] = std::max(flux[frame] - accents[frame], 0.0f);
+  }
+  return normaliseLocally(std::move(accents));
+}
+
+// Dynamic programming (Ellis, 2007): returns the frames that maximise the sum of `scores`, less
+// a penalty for each interval's deviation from the local beat period.
+std::vector<std::size_t> findBeatFrames(FrameSeries scores, std::span<const float> beatPeriod) {
+  // 0 marks the first beat of a sequence.
+  std::vector<std::uint16_t> intervals(scores.size());
+  for (std::size_t frame = 0; frame < scores.size(); ++frame) {
+    const float period = beatPeriod[frame];
+    const float penaltyScale = kParameters.tightness / (period * period);
+    const int minInterval = static_cast<int>(period * kParameters.minIntervalRatio);
+    const int maxInterval =
+        std::min(static_cast<int>(period * kParameters.maxIntervalRatio), static_cast<int>(frame));
+    float bestScore = static_cast<float>(frame) < period ? 0 : -INFINITY;
+    int bestInterval = 0;
+    for (int interval = minInterval; interval <= maxInterval; ++interval) {
+      const float deviation = static_cast<float>(interval) - period;
+      const float score =
+          scores[frame - static_cast<std::size_t>(interval)] - penaltyScale * deviation * deviation;
+      if (score > bestScore) {
+        bestScore = score;
+        bestInterval = interval;
+      }
+    }
+    scores[frame] += bestScore;
+    intervals[frame] = static_cast<std::uint16_t>(bestInterval);
+  }
+
+  const auto lastPeriod =
+      std::min(static_cast<std::ptrdiff_t>(beatPeriod.back()), std::ssize(scores));
+  std::vector<std::size_t> frames{static_cast<std::size_t>(
+      std::max_element(scores.end() - lastPeriod, scores.end()) - scores.begin())};
+  while (intervals[frames.back()] > 0) {
+    frames.push_back(frames.back() - intervals[frames.back()]);
+  }
+  std::ranges::reverse(frames);
+  return frames;
+}
+
+}  // namespace
+
+// 1. Extract accents from the three kinds of spectral flux.
+// 2. Estimate the tempo from their sum.
+// 3. Score each frame by the root of a weighted sum, so that many moderate accents on the beat
+//    outweigh a few strong syncopations.
+// 4. Find the beat sequence that fits the scores and the tempo best.
+std::vector<Beat> trackBeats(const FrameFeatures& features) {
+  const std::size_t frameCount = features.wideband.power.size();
+  if (frameCount == 0) {
+    return {};
+  }
+  FrameSeries tempoAccents(frameCount);
+  FrameSeries scores(frameCount);
+  const auto addAccents = [&](std::span<const float> flux, float phaseWeight) {
+    const FrameSeries accents = extractAccents(flux);
+    for (std::size_t frame = 0; frame < frameCount; ++frame) {
+      tempoAccents[frame] += accents[frame];
+      scores[frame] += phaseWeight * accents[frame];
+    }
+  };
+  addAccents(features.narrowband.magnitudeFlux, 1);
+  addAccents(features.wideband.percussiveFlux, kParameters.percussivePhaseWeight);
+  addAccents(features.narrowband.noteFlux, kParameters.notePhaseWeight);
+
+  const TempoCurve tempo = estimateTempo(tempoAccents);
+  for (float& score : scores) {
+    score = std::sqrt(score);
+  }
+  scores = normaliseLocally(computeMovingMean(computeMovingMean(scores, 1), 1));
+
+  std::vector<Beat> beats;
+  for (const std::size_t frame : findBeatFrames(std::move(scores), tempo.beatPeriod)) {
+    beats.push_back({.frameIndex = frame, .pulseClarity = tempo.pulseClarity[frame]});
+  }
+  return beats;
+}
+
+}  // namespace tunefelt

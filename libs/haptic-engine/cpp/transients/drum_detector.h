@@ -1,0 +1,13 @@
+#pragma once
+
+#include <cstddef>
+#include <vector>
+
+#include "features/measurements.h"
+
+namespace tunefelt {
+
+// Returns the frames in which a drum or a similar noisy, decaying sound is struck.
+std::vector<std::size_t> detectDrumHits(const Measurements& measurements);
+
+}  // namespace tunefelt
