@@ -2,7 +2,10 @@ import {useEffect, useEffectEvent, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {GradientFill} from '@/components/ui/GradientFill';
-import type {QrScannerProps} from '@/platform/desktopPairing';
+import {
+  SCAN_CENTRE_FRACTION,
+  type QrScannerProps,
+} from '@/platform/desktopPairing';
 import {decodeQrCode} from '@/utils/decodeQrCode';
 
 const SCENE_COLORS = ['#0B0B0D', '#30343C', '#0B0B0D'];
@@ -49,6 +52,6 @@ export function ClipboardQrScanner({
 }
 
 const styles = StyleSheet.create({
-  scene: {alignItems: 'center', justifyContent: 'center'},
-  hint: {width: 150, marginBottom: 96},
+  scene: {alignItems: 'center'},
+  hint: {width: 150, top: `${SCAN_CENTRE_FRACTION * 100}%`, marginTop: -16},
 });

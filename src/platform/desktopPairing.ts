@@ -3,7 +3,10 @@ import type {ComponentType} from 'react';
 /** `unavailable` means that the phone has no usable back camera. */
 export type CameraAccess = 'granted' | 'denied' | 'unavailable';
 
-/** A viewfinder that fills its parent. The camera runs for as long as it is mounted. */
+/** Where the user aims the code, as a fraction of the scanner's height. */
+export const SCAN_CENTRE_FRACTION = 0.4;
+
+/** A camera preview that fills its parent. The camera runs for as long as it is mounted. */
 export interface QrScannerProps {
   /** Called again for every frame that shows the code. */
   onScan(text: string): void;

@@ -21,13 +21,24 @@ export function DesktopPage({loader}: {loader: MediaLoader}): ReactElement {
   const [video, setVideo] = useState<HTMLVideoElement | null>(null);
   const connection = useControlConnection();
   const isDraggingFiles = useFileDrop(files => loader.openFiles(files));
-  useCaptionTrack(video, cues);
+  // The controls of a song never hide, and would cover captions at the bottom.
+  useCaptionTrack(video, cues, media?.kind === 'audio' ? 1 : 'auto');
   usePhoneSync({
     socket: connection.state === 'connected' ? connection.socket : null,
     title: (media ?? task)?.title ?? null,
     analysisBytes: media?.analysisBytes ?? null,
     video,
   });
+
+  function startPlayback(): void {
+    // Focus gives the space bar and the arrow keys to the browser's controls.
+    video?.focus();
+    video
+      ?.play()
+      .catch(() =>
+        loader.setError('Playback couldn’t start. Press play again.'),
+      );
+  }
 
   return (
     <div className="page">
@@ -55,6 +66,7 @@ export function DesktopPage({loader}: {loader: MediaLoader}): ReactElement {
               key={media.mediaUrl}
               media={media}
               videoRef={setVideo}
+              onPlayRequest={startPlayback}
               onError={message => loader.setError(message)}
             />
           )}

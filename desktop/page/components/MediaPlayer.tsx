@@ -1,10 +1,11 @@
-import type {ReactElement, Ref} from 'react';
+import {useState, type ReactElement, type Ref} from 'react';
 import type {PreparedMedia} from '../media/prepareMedia';
 import {Artwork} from './Artwork';
 
 interface MediaPlayerProps {
   media: PreparedMedia;
   videoRef: Ref<HTMLVideoElement>;
+  onPlayRequest(): void;
   onError(message: string): void;
 }
 
@@ -12,8 +13,10 @@ interface MediaPlayerProps {
 export function MediaPlayer({
   media,
   videoRef,
+  onPlayRequest,
   onError,
 }: MediaPlayerProps): ReactElement {
+  const [isPaused, setIsPaused] = useState(true);
   const isVideo = media.kind === 'video';
   return (
     <>
@@ -21,11 +24,13 @@ export function MediaPlayer({
       <video
         ref={videoRef}
         aria-label={media.title}
-        className={isVideo ? 'has-picture' : undefined}
+        className={isVideo ? 'has-picture' : 'sound-only'}
         src={media.mediaUrl}
         controls
         controlsList="nodownload"
         disableRemotePlayback
+        onPlay={() => setIsPaused(false)}
+        onPause={() => setIsPaused(true)}
         onLoadedMetadata={({currentTarget}) => {
           currentTarget.focus();
           if (isVideo && currentTarget.videoWidth === 0) {
@@ -38,6 +43,17 @@ export function MediaPlayer({
           onError('This browser can’t play this file. Try another browser.')
         }
       />
+      {isPaused && (
+        <button
+          type="button"
+          aria-label="Play"
+          className="button accent play-button"
+          onClick={onPlayRequest}>
+          <svg aria-hidden viewBox="0 0 24 24">
+            <path d="M7 4l14 8-14 8z" />
+          </svg>
+        </button>
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import {
 } from 'react';
 import {HapticTimeline} from '@/haptics/HapticTimeline';
 import type {TimelineSource} from '@/haptics/timelineTypes';
+import {LAYER_LABELS} from '@/theme/layerLabels';
 import {
   buildTimelinePaths,
   GRAPH_LANES,
@@ -21,6 +22,11 @@ const PLAYHEAD_FRACTION = 0.35;
 const GRAPH_STYLE = {
   '--playhead-position': `${PLAYHEAD_FRACTION * 100}%`,
 } as CSSProperties;
+const LABELLED_LANES = [
+  {...GRAPH_LANES.melody, label: LAYER_LABELS.rumbleBuzz.main},
+  {...GRAPH_LANES.taps, label: 'Taps'},
+  {...GRAPH_LANES.bass, label: LAYER_LABELS.rumbleBuzz.bass},
+];
 
 interface TimelineGraphProps {
   source: TimelineSource;
@@ -64,29 +70,39 @@ export function TimelineGraph({
   }, [source, video]);
 
   return (
-    <svg
-      role="img"
-      aria-label="Vibration graph: buzz on top, taps in the middle, rumble below"
-      className="timeline-graph"
-      style={GRAPH_STYLE}
-      viewBox={`0 0 ${width} ${height}`}
-      preserveAspectRatio="none">
-      <linearGradient
-        id="rumble-fill"
-        gradientUnits="userSpaceOnUse"
-        x2={0}
-        y1={GRAPH_LANES.bass.top * height}
-        y2={height}>
-        <stop offset={0.1} stopColor="var(--color-bass)" />
-        <stop offset={1} stopColor="var(--color-bass)" stopOpacity={0.15} />
-      </linearGradient>
-      <path d={paths?.bass} fill="url(#rumble-fill)" />
-      <path d={paths?.melody} fill="var(--color-voice)" />
-      <g className="lines" strokeWidth={TAP_STROKE_WIDTH}>
-        <path d={paths?.strongTaps} />
-        <path d={paths?.weakTaps} opacity={WEAK_TAP_OPACITY} />
-        <path d={`M${PLAYHEAD_FRACTION * width} 0V${height}`} strokeWidth={2} />
-      </g>
-    </svg>
+    <div role="img" aria-label="Vibration graph" className="timeline-graph">
+      {LABELLED_LANES.map(({label, top, bottom}) => (
+        <span
+          key={label}
+          className="caption"
+          style={{top: `${((top + bottom) / 2) * 100}%`}}>
+          {label}
+        </span>
+      ))}
+      <svg
+        style={GRAPH_STYLE}
+        viewBox={`0 0 ${width} ${height}`}
+        preserveAspectRatio="none">
+        <linearGradient
+          id="rumble-fill"
+          gradientUnits="userSpaceOnUse"
+          x2={0}
+          y1={GRAPH_LANES.bass.top * height}
+          y2={height}>
+          <stop offset={0.1} stopColor="var(--color-bass)" />
+          <stop offset={1} stopColor="var(--color-bass)" stopOpacity={0.15} />
+        </linearGradient>
+        <path d={paths?.bass} fill="url(#rumble-fill)" />
+        <path d={paths?.melody} fill="var(--color-voice)" />
+        <g className="lines" strokeWidth={TAP_STROKE_WIDTH}>
+          <path d={paths?.strongTaps} />
+          <path d={paths?.weakTaps} opacity={WEAK_TAP_OPACITY} />
+          <path
+            d={`M${PLAYHEAD_FRACTION * width} 0V${height}`}
+            strokeWidth={2}
+          />
+        </g>
+      </svg>
+    </div>
   );
 }

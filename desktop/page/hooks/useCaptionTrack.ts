@@ -18,6 +18,7 @@ function createBrowserCue({startMs, endMs, text}: Cue): VTTCue {
 export function useCaptionTrack(
   video: HTMLVideoElement | null,
   cues: Cue[] | null,
+  line: VTTCue['line'],
 ): void {
   useEffect(() => {
     if (!video || !cues) {
@@ -27,9 +28,11 @@ export function useCaptionTrack(
     const track =
       [...video.textTracks].find(({label}) => label === TRACK_LABEL) ??
       video.addTextTrack('captions', TRACK_LABEL);
-    const browserCues = cues.map(createBrowserCue);
+    const browserCues = cues.map(cue =>
+      Object.assign(createBrowserCue(cue), {line}),
+    );
     browserCues.forEach(cue => track.addCue(cue));
     track.mode = 'showing';
     return () => browserCues.forEach(cue => track.removeCue(cue));
-  }, [video, cues]);
+  }, [video, cues, line]);
 }

@@ -24,6 +24,31 @@
   background: var(--color-surface);
 }
 
+/* Insets the browser's control bar. */
+.picture-area video.sound-only {
+  padding: var(--space-lg);
+}
+
+.picture-area .play-button {
+  width: 84px;
+  height: 84px;
+  margin: auto;
+  padding: 26px;
+  box-shadow: 0 4px 32px var(--color-scrim);
+  fill: currentColor;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linejoin: round;
+}
+
+.picture-area:has(.play-button) .artwork {
+  opacity: 0.3;
+}
+
+.sound-only::cue {
+  background: none;
+}
+
 ::cue {
   font-family: AtkinsonHyperlegibleNext-SemiBold, sans-serif;
 }
@@ -71,6 +96,17 @@
 }
 
 .timeline-graph {
+  position: relative;
+  padding-left: 3.5rem;
+}
+
+.timeline-graph .caption {
+  position: absolute;
+  left: 0;
+  translate: 0 -50%;
+}
+
+.timeline-graph svg {
   display: block;
   width: 100%;
   height: clamp(110px, 19vh, 200px);

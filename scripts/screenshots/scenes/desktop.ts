@@ -59,7 +59,7 @@ const sessionScene = createHostScene(
     await captureScreen('desktop-connected-idle');
 
     await pressControl(desktopPage, 'Try the sample');
-    await playFrom(desktopPage, 14000);
+    await playFrom(desktopPage, 24000);
     await page.getByText(/^Playing/).waitFor();
     await captureScreen('desktop-connected');
     await captureScreen('desktop-page-playing', desktopPage);

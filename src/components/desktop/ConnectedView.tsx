@@ -16,16 +16,23 @@ interface ConnectedViewProps extends SessionViewProps<'connected'> {
   onMixCommit(mix: number): void;
 }
 
-function describePlayback({media, isPlaying}: RemotePlaybackState): string {
+function describePlayback({
+  media,
+  isPlaying,
+  isVibrationPaused,
+}: RemotePlaybackState): string {
   if (!media) {
     return 'Open a video or song on your computer.';
   }
   if (!media.timeline) {
     return `Getting “${media.title}” ready`;
   }
-  return isPlaying
-    ? `Playing “${media.title}”`
-    : `Press play on your computer to feel “${media.title}”.`;
+  if (!isPlaying) {
+    return `Press play on your computer to feel “${media.title}”.`;
+  }
+  return isVibrationPaused
+    ? 'Vibration paused when you left the app.'
+    : `Playing “${media.title}”`;
 }
 
 export function ConnectedView({
@@ -53,7 +60,7 @@ export function ConnectedView({
       backdrop={<TintBackdrop />}
       footer={
         <>
-          {playbackState.isVibrationPaused ? (
+          {playbackState.isPlaying && playbackState.isVibrationPaused ? (
             <PillButton
               variant="accent"
               icon="play"

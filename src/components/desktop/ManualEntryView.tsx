@@ -75,6 +75,7 @@ export function ManualEntryView({
           </AppText>
           <TextField
             label="Address"
+            placeholder="Like 192.168.1.24"
             value={form.addressText}
             errorMessage={form.addressError}
             keyboardType={ADDRESS_KEYBOARD_TYPES[operatingSystem]}

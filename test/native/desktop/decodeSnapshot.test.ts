@@ -1,5 +1,6 @@
 import {encodeQR} from 'qr';
 import {decodeSnapshot} from '@/native/desktop/decodeSnapshot';
+import {SCAN_CENTRE_FRACTION} from '@/platform/desktopPairing';
 
 const QR_TEXT = 'tunefelt:pair?address=127.0.0.1&code=048213&name=Living+room';
 const SNAPSHOT_WIDTH = 1080;
@@ -41,17 +42,21 @@ function createFakeImage(width, height, getLuma) {
 
 function createQrSnapshot(codeSize) {
   const modules = encodeQR(QR_TEXT, 'raw');
-  const getModuleIndex = (coordinate, extent) =>
-    Math.floor(((coordinate - extent / 2) / codeSize + 0.5) * modules.length);
+  const getModuleIndex = (coordinate, centre) =>
+    Math.floor(((coordinate - centre) / codeSize + 0.5) * modules.length);
   return createFakeImage(SNAPSHOT_WIDTH, SNAPSHOT_HEIGHT, (x, y) => {
-    const row = modules[getModuleIndex(y, SNAPSHOT_HEIGHT)];
-    return row?.[getModuleIndex(x, SNAPSHOT_WIDTH)] ? 40 : 210;
+    const row =
+      modules[getModuleIndex(y, SNAPSHOT_HEIGHT * SCAN_CENTRE_FRACTION)];
+    return row?.[getModuleIndex(x, SNAPSHOT_WIDTH / 2)] ? 40 : 210;
   });
 }
 
-it.each([360, 900])('decodes a centred code of %i pixels', async codeSize => {
-  expect(await decodeSnapshot(createQrSnapshot(codeSize))).toBe(QR_TEXT);
-});
+it.each([360, 900])(
+  'decodes a code of %i pixels in the viewfinder',
+  async codeSize => {
+    expect(await decodeSnapshot(createQrSnapshot(codeSize))).toBe(QR_TEXT);
+  },
+);
 
 it('returns null for a snapshot without a code', async () => {
   const snapshot = createFakeImage(SNAPSHOT_WIDTH, SNAPSHOT_HEIGHT, () => 128);
