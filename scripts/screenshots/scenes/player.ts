@@ -1,4 +1,5 @@
 import type {Page} from 'playwright-core';
+import {MEDIA_WORKER_PATH} from '../../../libs/haptic-engine/web/browser/workerMessages';
 import {
   dragSeekBar,
   holdToUnlock,
@@ -12,7 +13,6 @@ import {
   pickFiles,
   pressControl,
 } from '../../browser/previewDriver';
-import {generateMedia} from '../libraryMedia';
 import {generateSongWithCover, generateVideo} from '../playerMedia';
 import type {Scene, SceneContext} from '../Scene';
 
@@ -31,6 +31,7 @@ async function attachCaptions(page: Page, fileText: string): Promise<void> {
     buffer: Buffer.from(fileText),
   });
   await page.getByText('Captions added.').click();
+  await page.getByText('Captions added.').waitFor({state: 'hidden'});
 }
 
 async function openCaptionSheet(page: Page): Promise<void> {
@@ -155,18 +156,19 @@ async function captureLostFiles({
   page,
   captureScreen,
 }: SceneContext): Promise<void> {
-  await importAndOpen(
-    page,
-    generateMedia('Concert.m4a', {durationSeconds: 900}),
-  );
+  await importAndOpen(page, generateSongWithCover('Afterglow'));
   await pressControl(page, 'Close player');
   await deleteStoredFiles(page, 'analysis');
-  await pressControl(page, /^Concert, /);
-  await captureScreen('player-rebuilding');
+  // The rebuild waits for its worker's script.
+  await page.route(`**${MEDIA_WORKER_PATH}`, async route => {
+    await captureScreen('player-rebuilding');
+    await route.continue();
+  });
+  await pressControl(page, /^Afterglow, /);
 
   await pressControl(page, 'Close player');
   await deleteStoredFiles(page, 'source');
-  await pressControl(page, /^Concert, /);
+  await pressControl(page, /^Afterglow, /);
   await captureScreen('player-missing-file');
 }
 

@@ -45,7 +45,7 @@ export function PlayerLayout({
             onOpenGuide={() => mode.setOpenSheetName('feelingGuide')}
           />
         )}
-        <View style={styles.stage}>
+        <View style={[styles.stage, aspectRatio < 1 && styles.uprightStage]}>
           {item.kind === 'video' ? (
             <VideoStage session={session} mode={mode} />
           ) : (
@@ -67,4 +67,5 @@ const styles = StyleSheet.create({
   content: {flexGrow: 1},
   // The stage and the graph share the free height in the ratio of their flexGrow.
   stage: {flexGrow: 2.5, height: 112},
+  uprightStage: {flexGrow: 10},
 });

@@ -1,15 +1,21 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
 import {AppText} from '@/components/ui/AppText';
-import {Icon} from '@/components/ui/Icon';
 import {SpringPressable} from '@/components/ui/SpringPressable';
 import {
   SKIP_INTERVAL_MS,
   type PlaybackController,
 } from '@/services/playback/PlaybackController';
+import {useTheme} from '@/theme/ThemeContext';
 import {radii, sizes} from '@/theme/tokens';
 
 const SKIP_SECONDS = SKIP_INTERVAL_MS / 1000;
+// Feather's circular arrows leave no room for a number.
+const ARROW_PATHS = {
+  back: 'M15.5 1.5L12 5l3.5 3.5M12 5h4a11 11 0 1 1-9 4.7',
+  forward: 'M16.5 1.5L20 5l-3.5 3.5M20 5h-4a11 11 0 1 0 9 4.7',
+};
 
 interface SkipButtonProps {
   playback: PlaybackController;
@@ -22,6 +28,7 @@ export function SkipButton({
   direction,
   style,
 }: SkipButtonProps): ReactElement {
+  const {colors} = useTheme();
   const isForward = direction === 'forward';
   return (
     <SpringPressable
@@ -30,7 +37,16 @@ export function SkipButton({
         playback.seekBy(isForward ? SKIP_INTERVAL_MS : -SKIP_INTERVAL_MS)
       }
       style={[styles.button, style]}>
-      <Icon name={isForward ? 'rotate-cw' : 'rotate-ccw'} size={30} />
+      <Svg aria-hidden width={32} height={32}>
+        <Path
+          d={ARROW_PATHS[direction]}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
       <AppText weight="bold" allowFontScaling={false} style={styles.seconds}>
         {SKIP_SECONDS}
       </AppText>

@@ -65,6 +65,7 @@ export function TimelineGraph({
       aria-hidden
       onLayout={onLayout}
       style={[StyleSheet.absoluteFill, styles.graph]}>
+      <View style={[styles.baseline, {backgroundColor: colors.tonalFill}]} />
       <View style={[StyleSheet.absoluteFill, styles.window]}>
         <View style={[StyleSheet.absoluteFill, styles.future]}>
           {tileViews}
@@ -83,6 +84,7 @@ export function TimelineGraph({
 
 const styles = StyleSheet.create({
   graph: {pointerEvents: 'none'},
+  baseline: {position: 'absolute', left: 0, right: 0, bottom: 0, height: 1},
   window: {overflow: 'hidden'},
   future: {opacity: FUTURE_OPACITY},
   playhead: {

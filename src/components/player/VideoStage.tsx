@@ -24,8 +24,10 @@ export function VideoStage({session, mode}: VideoStageProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [{width, height}, onLayout] = useLayoutSize();
   const [footerHeight, setFooterHeight] = useState(0);
-  const {state} = session.playback;
-  const pictureHeight = width / useStore(state, ({aspectRatio}) => aspectRatio);
+  const aspectRatio = useStore(
+    session.playback.state,
+    state => state.aspectRatio,
+  );
   const fullScreenCaptionArea = {
     paddingHorizontal: Math.max(insets.left, insets.right) + spacing.lg,
     paddingBottom: insets.bottom + Math.max(footerHeight, spacing.lg),
@@ -35,12 +37,11 @@ export function VideoStage({session, mode}: VideoStageProps): ReactElement {
     <ThemeContext value={themes.dark}>
       <View onLayout={onLayout} style={[StyleSheet.absoluteFill, styles.stage]}>
         <View
-          style={[
-            styles.picture,
+          style={
             mode.isFullScreen
               ? styles.fullScreenPicture
-              : {height: Math.min(height, pictureHeight)},
-          ]}>
+              : {height: Math.min(height, width / aspectRatio)}
+          }>
           <CaptionedMedia
             session={session}
             captionAreaStyle={
@@ -73,8 +74,7 @@ export function VideoStage({session, mode}: VideoStageProps): ReactElement {
 
 const styles = StyleSheet.create({
   stage: {justifyContent: 'center'},
-  picture: {backgroundColor: overlayColors.letterbox},
-  fullScreenPicture: {flex: 1},
+  fullScreenPicture: {flex: 1, backgroundColor: overlayColors.letterbox},
   captionArea: {
     paddingHorizontal: sizes.touchTarget - spacing.xs,
     paddingBottom: spacing.sm,

@@ -10,13 +10,17 @@ export function usePositionSelector<Value extends string | number>(
   selectValue: (positionMs: number) => Value,
 ): Value {
   const [value, setValue] = useState(() => selectValue(clock.getPositionMs()));
-  useEffect(
-    () =>
-      subscribeToPosition(clock, POLL_INTERVAL_MS, positionMs =>
-        setValue(selectValue(positionMs)),
-      ),
-    [clock, selectValue],
-  );
+  useEffect(() => {
+    let latestValue: Value | undefined;
+    return subscribeToPosition(clock, POLL_INTERVAL_MS, positionMs => {
+      const nextValue = selectValue(positionMs);
+      // React can render once more before it discards an unchanged state.
+      if (nextValue !== latestValue) {
+        latestValue = nextValue;
+        setValue(nextValue);
+      }
+    });
+  }, [clock, selectValue]);
   return value;
 }
 

@@ -7,10 +7,6 @@ export interface CaptionOption {
   selection: CaptionSelection;
 }
 
-const FILE_OPTION: CaptionOption = {
-  label: 'Caption file',
-  selection: {source: 'file'},
-};
 const OFF_OPTION: CaptionOption = {label: 'Off', selection: {source: 'none'}};
 
 function createTrackOption(track: EmbeddedTextTrack): CaptionOption {
@@ -28,8 +24,12 @@ export function listCaptionOptions(
   hasFile: boolean,
   textTracks: EmbeddedTextTrack[],
 ): CaptionOption[] {
+  const fileOption: CaptionOption = {
+    label: textTracks.length > 0 ? 'Added file' : 'On',
+    selection: {source: 'file'},
+  };
   return [
-    ...(hasFile ? [FILE_OPTION] : []),
+    ...(hasFile ? [fileOption] : []),
     ...textTracks.map(createTrackOption),
     OFF_OPTION,
   ];
