@@ -17,11 +17,24 @@ export interface HapticTrackFile {
   events: {t: number; s: number}[];
 }
 
-/** A parsed track or AHAP file. Each list is sorted by time and ends within `durationMs`. */
+/** A parsed track. Each list is sorted by time and ends within `durationMs`. */
 export interface HapticTrack {
   durationMs: number;
   rumble: CurvePoint[];
   buzz: CurvePoint[];
+  events: Tap[];
+}
+
+/** A parsed AHAP file. Each list is sorted by time. */
+export interface AhapTrack {
+  durationMs: number;
+  /** Of the continuous events, before the controls apply. */
+  intensity: CurvePoint[];
+  sharpness: CurvePoint[];
+  /** Multiplies `intensity`. */
+  intensityControl: CurvePoint[];
+  /** Adds to `sharpness`; -1 to 1. */
+  sharpnessControl: CurvePoint[];
   events: Tap[];
 }
 

@@ -6,6 +6,7 @@ import {
   MAX_TRACK_SIZE_BYTES,
   TRACK_FORMAT_VERSION,
   TRACK_SHARPNESS,
+  type AhapTrack,
   type HapticTrack,
 } from './hapticTrack';
 import {convertAhapPattern} from './convertAhapPattern';
@@ -26,7 +27,7 @@ const MAX_ROUNDED_LEVEL = 1.001;
 const TIME_RANGE = `a number from 0 to ${MAX_TRACK_DURATION_MS}`;
 
 /** Parses a track or an AHAP file, and throws `HapticTrackError` with the cause. */
-export function parseHapticTrack(text: string): HapticTrack {
+export function parseHapticTrack(text: string): HapticTrack | AhapTrack {
   if (text.length > MAX_TRACK_SIZE_BYTES) {
     throw new HapticTrackError(
       `the track is larger than ${MAX_TRACK_SIZE_BYTES} bytes`,

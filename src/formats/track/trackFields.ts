@@ -49,17 +49,40 @@ export function isNumberUpTo(value: unknown, maximum: number): value is number {
   return typeof value === 'number' && value >= 0 && value <= maximum;
 }
 
-/** Sorts in place and keeps the order of equal times, which form a step. */
+function isSortedByTime(items: {timeMs: number}[]): boolean {
+  for (let index = 1; index < items.length; index++) {
+    if (items[index].timeMs < items[index - 1].timeMs) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Keeps the order of equal times, which form a step. */
 export function sortByTime<Item extends {timeMs: number}>(
   items: Item[],
 ): Item[] {
-  // Hermes's sort has no fast path for sorted input, which is the usual case.
-  for (let index = 1; index < items.length; index++) {
-    if (items[index].timeMs < items[index - 1].timeMs) {
-      return items.sort((first, second) => first.timeMs - second.timeMs);
-    }
+  if (isSortedByTime(items)) {
+    return items;
   }
-  return items;
+  const orderedItems = sortByRoundedTime(items);
+  return isSortedByTime(orderedItems)
+    ? orderedItems
+    : orderedItems.sort((first, second) => first.timeMs - second.timeMs);
+}
+
+/**
+ * Packs each time and index into one number, because a typed array sorts
+ * natively. Without a JIT, a comparator takes several times as long.
+ */
+function sortByRoundedTime<Item extends {timeMs: number}>(
+  items: Item[],
+): Item[] {
+  const keys = items.map(
+    (item, index) => Math.round(item.timeMs) * items.length + index,
+  );
+  const sortedKeys = new Float64Array(keys).sort();
+  return keys.map((_, index) => items[sortedKeys[index] % items.length]);
 }
 
 export function getLastTimeMs(...sortedLists: {timeMs: number}[][]): number {

@@ -5,11 +5,11 @@ import type {
   PageMessage,
 } from '@/formats/pageProtocol';
 import {parsePageMessage} from '@/formats/parsePageMessage';
-import {HapticTrackError, TRACK_SHARPNESS} from '@/formats/track/hapticTrack';
+import {createTrackSource} from '@/formats/track/createTrackSource';
+import {HapticTrackError} from '@/formats/track/hapticTrack';
 import {parseHapticTrack} from '@/formats/track/parseHapticTrack';
 import {getWebOrigin} from '@/formats/webAddress';
 import {CLOCK_FEEDS} from '@/haptics/clockFeeds';
-import {createPointTimelineSource} from '@/haptics/createPointTimelineSource';
 import {HapticTimeline} from '@/haptics/HapticTimeline';
 import {MediaClock} from '@/haptics/MediaClock';
 import {clampValue} from '@/utils/clampValue';
@@ -131,9 +131,9 @@ export class PageBridge {
       return;
     }
     try {
-      const timeline = createTrackTimeline(text);
-      const {durationMs} = timeline;
-      this.setTrack(trackId, timeline);
+      const source = createTrackSource(parseHapticTrack(text));
+      const {durationMs} = source;
+      this.setTrack(trackId, new HapticTimeline(source));
       this.sendCommand({type: 'followMedia', trackId, durationMs});
     } catch (error) {
       if (!(error instanceof HapticTrackError)) {
@@ -193,17 +193,4 @@ export class PageBridge {
   private logToPage(message: string): void {
     this.sendCommand({type: 'logError', message});
   }
-}
-
-function createTrackTimeline(text: string): HapticTimeline {
-  const track = parseHapticTrack(text);
-  return new HapticTimeline(
-    createPointTimelineSource({
-      durationMs: track.durationMs,
-      bassIntensity: track.rumble,
-      mainIntensity: track.buzz,
-      mainSharpness: TRACK_SHARPNESS.buzz,
-      taps: track.events,
-    }),
-  );
 }

@@ -1,6 +1,6 @@
 // Builders of AHAP entries. Times are in seconds.
+import {createTrackSource} from '@/formats/track/createTrackSource';
 import {parseHapticTrack} from '@/formats/track/parseHapticTrack';
-import {createPointTimelineSource} from '@/haptics/createPointTimelineSource';
 
 function createEvent(fields, {intensity = 1, sharpness = 0} = {}) {
   const EventParameters = [
@@ -36,10 +36,6 @@ export function parsePattern(...Pattern) {
 
 /** The levels that the scheduler reads at `timeMs`, a multiple of 10. */
 export async function readLevels(track, timeMs) {
-  const frames = await createPointTimelineSource({
-    durationMs: track.durationMs,
-    bassIntensity: track.rumble,
-    mainIntensity: track.buzz,
-  }).readFrames(timeMs / 10, 1);
+  const frames = await createTrackSource(track).readFrames(timeMs / 10, 1);
   return {rumble: frames.bassIntensity[0], buzz: frames.mainIntensity[0]};
 }
