@@ -1,7 +1,7 @@
 // Imports every file of a directory in the preview, plays it, and prints what a user would see.
 import {readdirSync, statSync} from 'node:fs';
 import path from 'node:path';
-import type {Page} from 'playwright-core';
+import type {Browser, Page} from 'playwright-core';
 import {launchChromium} from '../browser/launchChromium';
 import {getRow} from '../browser/libraryDriver';
 import {
@@ -16,32 +16,50 @@ import {spawnPreview} from '../browser/spawnPreview';
 const IMPORT_TIMEOUT_MS = 600_000;
 const PLAYBACK_DURATION_MS = 2000;
 
-/** Throws when the file neither plays nor fails with a reason. */
-async function importAndPlayFile(
-  page: Page,
-  filePath: string,
-): Promise<string> {
-  const playButton = getControl(page, 'Play');
-  const backButton = getControl(page, 'Back');
-  await pickFiles(page, 'From Files', filePath);
-  const startMs = performance.now();
-  await playButton.or(backButton).waitFor({timeout: IMPORT_TIMEOUT_MS});
-  const importTime = `${((performance.now() - startMs) / 1000).toFixed(1)} s`;
-
-  if (await getControl(page, 'Remove from Library').isVisible()) {
-    return `rejected in ${importTime}: ${await page.getByRole('heading').innerText()}`;
-  }
-  await playButton.click();
+/** Plays the item that is open in Player, describes it and deletes it. */
+async function playAndDeleteItem(page: Page): Promise<string> {
+  const startMs = await page.evaluate(() => performance.now());
+  await pressControl(page, 'Play');
   await page.waitForTimeout(PLAYBACK_DURATION_MS);
-  const events = (await getEngineCalls(page)).flatMap(call => call.events);
   await pressControl(page, 'Close player');
+  const events = (await getEngineCalls(page))
+    .filter(call => call.timeMs >= startMs)
+    .flatMap(call => call.events);
   const row = getRow(page, '.*', 'Ready');
   const details = [
     await row.getAttribute('aria-label'),
     `${events.length} events`,
     (await row.locator('img').count()) > 0 ? 'thumbnail' : 'waveform',
   ];
-  return `imported in ${importTime}: ${details.join('; ')}`;
+  await pressControl(page, /^Options for /);
+  await pressControl(page, 'Delete');
+  await getControl(page, 'Cancel').waitFor();
+  await pressControl(page, 'Delete');
+  return details.join('; ');
+}
+
+/** Leaves the Library empty. Throws when the file neither plays nor fails with a reason. */
+async function checkFile(page: Page, filePath: string): Promise<string> {
+  const removeButton = getControl(page, 'Remove from Library');
+  await pickFiles(page, 'From Files', filePath);
+  await getControl(page, /^(Play|Back)$/).waitFor({timeout: IMPORT_TIMEOUT_MS});
+
+  if (await removeButton.isVisible()) {
+    const reason = await page.getByRole('heading').innerText();
+    await removeButton.click();
+    return `rejected: ${reason}`;
+  }
+  return `played: ${await playAndDeleteItem(page)}`;
+}
+
+function reportError(subject: string, error: unknown): void {
+  console.error(`${subject}: ERROR ${error}`);
+  process.exitCode = 1;
+}
+
+async function openApp(browser: Browser, url: string): Promise<Page> {
+  const page = await openPreview(browser, url);
+  return page.on('pageerror', error => reportError('The app', error));
 }
 
 async function checkDirectory(directory: string): Promise<void> {
@@ -51,18 +69,16 @@ async function checkDirectory(directory: string): Promise<void> {
   const browser = await launchChromium();
   const preview = await spawnPreview();
   try {
+    let page = await openApp(browser, preview.url);
     for (const fileName of fileNames) {
-      const page = await openPreview(browser, preview.url);
-      const reportError = (error: Error): void => {
-        console.error(`${fileName}: ERROR ${error.message}`);
-        process.exitCode = 1;
-      };
-      page.on('pageerror', reportError);
-      await importAndPlayFile(page, path.join(directory, fileName)).then(
-        outcome => console.log(`${fileName}: ${outcome}`),
-        reportError,
-      );
-      await page.close();
+      try {
+        const outcome = await checkFile(page, path.join(directory, fileName));
+        console.log(`${fileName}: ${outcome}`);
+      } catch (error) {
+        reportError(fileName, error);
+        await page.close();
+        page = await openApp(browser, preview.url);
+      }
     }
   } finally {
     await browser.close();
