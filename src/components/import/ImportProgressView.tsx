@@ -39,7 +39,8 @@ export function ImportProgressView({
   const {phase = 'waiting', percent = 0} = useImportProgress(item.id) ?? {};
   const isReady = item.analysisState === 'ready';
   const completeImport = useEffectEvent(onComplete);
-  useAnnouncement(isReady ? null : PHASE_TEXTS[phase]);
+  // The other phases often last only a few milliseconds.
+  useAnnouncement(phase === 'analysing' ? PHASE_TEXTS.analysing : null);
 
   useEffect(() => {
     if (isReady) {

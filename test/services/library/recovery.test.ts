@@ -1,10 +1,6 @@
 import {getItemFiles} from '@/services/library/itemFiles';
 import {createFakePlatform} from '../../fakes/createFakePlatform';
-import {
-  flushAsyncWork,
-  launchLibrary,
-  listContainerFileNames,
-} from '../../support/launchLibrary';
+import {flushAsyncWork, launchLibrary} from '../../support/launchLibrary';
 
 let platform;
 let fileSystem;
