@@ -1,4 +1,5 @@
 import {useImperativeHandle, useMemo, useRef, type ReactElement} from 'react';
+import {Platform} from 'react-native';
 import Video, {
   SelectedTrackType,
   type OnLoadData,
@@ -74,16 +75,21 @@ export function NativeVideoView({
       selectedTextTrack={selectedTextTrack}
       subtitleStyle={HIDDEN_SUBTITLE_STYLE}
       progressUpdateInterval={POSITION_INTERVAL_MS}
-      // iOS cannot read the switch, so the output indicator is right only if it has no effect.
+      // An app cannot read the silent switch, so obeying it would make the output indicator wrong.
       ignoreSilentSwitch="ignore"
-      automaticallyWaitsToMinimizeStalling={false}
       preventsDisplaySleepDuringVideoPlayback={false}
       onLoad={data => onLoad(convertLoadData(data))}
       onProgress={({currentTime, capturedAtMs}) =>
         onPosition({positionMs: currentTime * 1000, capturedAtMs})
       }
       onSeek={() => onSeekComplete()}
-      onBuffer={({isBuffering}) => onBufferingChange(isBuffering)}
+      onBuffer={({isBuffering}) => {
+        // iOS derives the start and the end from different properties, so the end may never
+        // come. There, MediaClock detects a stall from the position.
+        if (Platform.OS === 'android') {
+          onBufferingChange(isBuffering);
+        }
+      }}
       onTextTrackDataChanged={({subtitleTracks}) => onTextCue(subtitleTracks)}
       onAudioBecomingNoisy={() => onInterruption()}
       onAudioFocusChanged={({hasAudioFocus}) => {
