@@ -16,7 +16,8 @@ for platform in ios android; do
   bundle=$output_directory/$platform.js
   npx react-native bundle --platform "$platform" --dev false --minify false \
     --entry-file index.js --bundle-output "$bundle" --sourcemap-output "$bundle.map"
-  "node_modules/hermes-compiler/hermesc/$hermes_host-bin/hermesc" -emit-binary -O -w \
+  # Hermes rejects the same syntax without its slow optimiser.
+  "node_modules/hermes-compiler/hermesc/$hermes_host-bin/hermesc" -emit-binary -O0 -w \
     -out "$output_directory/$platform.hbc" "$bundle"
 done
 
