@@ -35,13 +35,12 @@ interface Submission {
  * output offset. Its playhead is the playback time that an event with no delay represents.
  */
 export class EventSchedule {
+  readonly outputOffsetMs: number;
   private readonly engine: EventSink;
   private readonly clock: MediaClock;
   private readonly builder: EventBuilder;
   private readonly rate: number;
   private readonly startLatencyMs: number;
-  /** How far the playhead is ahead of the clock. */
-  private readonly leadMs: number;
   private cursors: Cursors;
   /** A tap that a correction skipped is no later than the taps before it were, so it is played, not dropped. */
   private keepsLateTaps: boolean;
@@ -60,7 +59,7 @@ export class EventSchedule {
     this.builder = createEventBuilder(engineInfo);
     this.rate = clock.getRate();
     this.startLatencyMs = engineInfo.startLatencyMs;
-    this.leadMs = engineInfo.startLatencyMs - outputOffsetMs;
+    this.outputOffsetMs = outputOffsetMs;
     this.keepsLateTaps = firstTapPositionMs !== undefined;
 
     // With an output offset the playhead starts before the anchor, where nothing is heard.
@@ -170,7 +169,8 @@ export class EventSchedule {
   }
 
   private getPlayheadMs(nowMs: number): number {
-    return this.clock.getPositionMs(nowMs) / this.rate + this.leadMs;
+    const leadMs = this.startLatencyMs - this.outputOffsetMs;
+    return this.clock.getPositionMs(nowMs) / this.rate + leadMs;
   }
 
   private getTapDeadlineMs(playheadMs: number): number {

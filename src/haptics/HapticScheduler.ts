@@ -125,7 +125,7 @@ export class HapticScheduler {
   private followClock(): void {
     if (!this.isEnabled || !this.options.clock.isRunning()) {
       this.stopSchedule();
-      this.prefetchFrames(this.getHeardPositionMs());
+      this.prefetchFrames();
     } else if (this.schedule) {
       this.reschedule();
     } else {
@@ -177,7 +177,7 @@ export class HapticScheduler {
         computeMeterLevels(frames, positionMs, this.parameters),
       );
     }
-    this.prefetchFrames(positionMs);
+    this.prefetchFrames();
   }
 
   private submitDueEvents(
@@ -206,9 +206,9 @@ export class HapticScheduler {
     }
   }
 
-  private prefetchFrames(positionMs: number): void {
+  private async prefetchFrames(): Promise<void> {
     const {timeline, onFailure} = this.options;
-    const [startMs, endMs] = this.getReadRange(positionMs);
+    const [startMs, endMs] = this.getReadRange(this.getHeardPositionMs());
     if (
       this.isLoading ||
       timeline.isRangeCached(startMs, endMs + PREFETCH_MS)
@@ -216,23 +216,27 @@ export class HapticScheduler {
       return;
     }
     this.isLoading = true;
-    timeline
-      .loadRange(startMs, endMs + PREFETCH_MS)
-      .finally(() => {
-        this.isLoading = false;
-      })
-      .then(
-        () => this.runTick(),
-        // While stopped nothing is missed; the first tick repeats the load and reports it.
-        () => this.schedule && onFailure('timelineUnreadable'),
-      );
+    try {
+      await timeline.loadRange(startMs, endMs + PREFETCH_MS);
+    } catch {
+      // While stopped nothing is missed; the first tick repeats the load and reports it.
+      if (this.schedule) {
+        onFailure('timelineUnreadable');
+      }
+      return;
+    } finally {
+      this.isLoading = false;
+    }
+    this.runTick();
+    // A seek during the load needs another range.
+    await this.prefetchFrames();
   }
 
   private getHeardPositionMs(): number {
     const {clock} = this.options;
-    return (
-      clock.getPositionMs() - this.parameters.outputOffsetMs * clock.getRate()
-    );
+    // While a change is throttled, the schedule still has the previous offset.
+    const {outputOffsetMs} = this.schedule ?? this.parameters;
+    return clock.getPositionMs() - outputOffsetMs * clock.getRate();
   }
 
   private getReadRange(positionMs: number): [startMs: number, endMs: number] {

@@ -7,7 +7,7 @@ import {
 import {getFrameOffset, type TimelineFrames} from './timelineTypes';
 
 /** A tap has no duration, so the meter shows it fading over this time. */
-export const TAP_DECAY_MS = 300;
+export const TAP_DECAY_MS = 500;
 
 /** 0 to 1, after the mix and the intensity setting. */
 export type MeterLevels = PerChannel<number>;

@@ -95,3 +95,16 @@ describe('tap filter', () => {
     expect(listTapTimes(engine)).toEqual([600]);
   });
 });
+
+describe('output offset', () => {
+  it('keeps playing the right content while a large change is throttled', async () => {
+    const getFrame = timeMs => ({main: timeMs >= 4000 ? 1 : 0});
+    const {engine, scheduler} = await playFor(3000, {
+      analysis: {...SILENCE, getFrame},
+    });
+    scheduler.setParameters({outputOffsetMs: 2000});
+    scheduler.setParameters({outputOffsetMs: 0});
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(listLayerEvents(engine).map(event => event.startMs)).toEqual([4000]);
+  });
+});
