@@ -1,4 +1,10 @@
-import {ALL_FORMATS, BlobSource, Input, type InputAudioTrack} from 'mediabunny';
+import {
+  ALL_FORMATS,
+  BlobSource,
+  EncodedPacketSink,
+  Input,
+  type InputAudioTrack,
+} from 'mediabunny';
 import {MediaError} from '@/types/MediaError';
 
 export interface MediaInput {
@@ -25,11 +31,16 @@ export async function openMediaInput(file: Blob): Promise<MediaInput> {
   });
   const audioTrack = await input.getPrimaryAudioTrack();
   if (!audioTrack) {
-    const trackCount = (await input.getTracks()).length;
-    throw new MediaError(
-      trackCount > 0 ? 'noAudio' : 'unsupported',
-      `None of ${trackCount} tracks is audio`,
-    );
+    const videoTrack = await input.getPrimaryVideoTrack();
+    if (!videoTrack) {
+      throw new MediaError(
+        'unsupported',
+        'The container has no readable track',
+      );
+    }
+    // Reading a packet of an encrypted track rejects with `protected`, which takes precedence.
+    await new EncodedPacketSink(videoTrack).getPacket(Infinity);
+    throw new MediaError('noAudio', 'The container has only a video track');
   }
   if (!(await audioTrack.canDecode())) {
     throw new MediaError(
