@@ -29,6 +29,8 @@ export interface VideoViewProps {
   textTrackIndex: number | null;
   style?: StyleProp<ViewStyle>;
   onLoad(media: LoadedMedia): void;
+  /** The player has started after `isPaused` became false. */
+  onPlaybackStart(): void;
   /** Called about every 50 ms during playback. `capturedAtMs` is on the `performance.now()` clock. */
   onPosition(sample: {positionMs: number; capturedAtMs: number}): void;
   /** iOS omits this call for a seek to the current position. */

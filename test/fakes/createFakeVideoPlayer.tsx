@@ -69,6 +69,11 @@ export function createFakeVideoPlayer() {
         clearInterval(positionTimer);
       };
     }, []);
+    useEffect(() => {
+      if (!viewProps.isPaused) {
+        props.onPlaybackStart();
+      }
+    }, [viewProps.isPaused]);
     return null;
   }
 

@@ -42,6 +42,7 @@ export function PlaybackView({
       textTrackIndex={textTrackIndex}
       style={style}
       onLoad={media => playback.handleLoad(media)}
+      onPlaybackStart={() => playback.handlePlaybackStart()}
       onPosition={sample => playback.handlePosition(sample)}
       onSeekComplete={() => playback.handleSeekComplete()}
       onBufferingChange={isBuffering =>

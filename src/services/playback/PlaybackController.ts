@@ -12,8 +12,9 @@ import {clampValue} from '@/utils/clampValue';
 export const SKIP_INTERVAL_MS = 10_000;
 /** iOS never reports the completion of a seek to the current position. */
 export const SEEK_TIMEOUT_MS = 1000;
-// A position in this range after the seek target shows that playback has resumed there.
-const RESUMED_RANGE_MS = {minimum: 5, maximum: 300};
+// A position in this range after that of the stopped clock shows that the media has advanced
+// from there. Any other position dates from before a seek.
+const ADVANCE_RANGE_MS = {minimum: 5, maximum: 300};
 const DEFAULT_ASPECT_RATIO = 16 / 9;
 
 export type PlaybackStatus = 'paused' | 'playing' | 'ended' | 'failed';
@@ -53,6 +54,7 @@ export class PlaybackController {
   private readonly store: StoreApi<PlaybackState>;
   private readonly appState: ReadonlyStore<AppLifecycleState>;
   private view: VideoViewHandle | null = null;
+  private isStartPending = false;
   private seekTargetMs: number | null = null;
   private seekTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -91,12 +93,18 @@ export class PlaybackController {
   play(): void {
     const {status} = this.store.getState();
     const {isForeground} = this.appState.getState();
-    if (!this.isPlayable || !isForeground || status === 'failed') {
+    if (
+      !this.isPlayable ||
+      !isForeground ||
+      status === 'playing' ||
+      status === 'failed'
+    ) {
       return;
     }
     if (status === 'ended') {
       this.seekTo(0);
     }
+    this.isStartPending = true;
     this.updateState({status: 'playing'});
   }
 
@@ -182,18 +190,31 @@ export class PlaybackController {
     this.updateClock();
   }
 
+  handlePlaybackStart(): void {
+    this.isStartPending = false;
+    this.updateClock();
+  }
+
   handlePosition(sample: PositionSample): void {
-    if (this.seekTargetMs === null) {
+    if (this.isAdvancing()) {
       this.clock.addSample(sample);
       return;
     }
-    const advanceMs = sample.positionMs - this.seekTargetMs;
+    const advanceMs = sample.positionMs - this.clock.getPositionMs();
     if (
-      advanceMs >= RESUMED_RANGE_MS.minimum &&
-      advanceMs <= RESUMED_RANGE_MS.maximum
+      advanceMs < ADVANCE_RANGE_MS.minimum ||
+      advanceMs > ADVANCE_RANGE_MS.maximum
     ) {
+      return;
+    }
+    if (this.store.getState().status === 'playing') {
+      // The sample replaces a start or seek event that is late or missing.
+      this.isStartPending = false;
       this.clearSeek();
       this.updateClock(sample);
+    } else if (this.seekTargetMs === null) {
+      // The player stops slightly later than the clock, and will resume from there.
+      this.clock.seek(sample.positionMs);
     }
   }
 
@@ -236,14 +257,19 @@ export class PlaybackController {
     this.updateClock();
   }
 
-  private updateClock(anchor?: PositionSample): void {
+  private isAdvancing(): boolean {
     const {status, isLoaded, isBuffering} = this.store.getState();
-    const isAdvancing =
+    return (
       status === 'playing' &&
       isLoaded &&
       !isBuffering &&
-      this.seekTargetMs === null;
-    if (isAdvancing) {
+      !this.isStartPending &&
+      this.seekTargetMs === null
+    );
+  }
+
+  private updateClock(anchor?: PositionSample): void {
+    if (this.isAdvancing()) {
       this.clock.start(anchor);
     } else {
       this.clock.stop();

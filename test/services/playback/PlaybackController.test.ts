@@ -30,17 +30,19 @@ function startPlayback(options) {
   const context = createPlayback(options);
   context.playback.handleLoad(MEDIA);
   context.playback.play();
+  context.playback.handlePlaybackStart();
   return context;
 }
 
 beforeEach(() => jest.useFakeTimers());
 
 describe('loading', () => {
-  it('runs the clock only once the media has loaded', () => {
+  it('runs the clock only once the player has started', () => {
     const {playback, clock} = createPlayback();
     playback.play();
-    expect(clock.isRunning()).toBe(false);
     playback.handleLoad(MEDIA);
+    expect(clock.isRunning()).toBe(false);
+    playback.handlePlaybackStart();
     expect(clock.isRunning()).toBe(true);
   });
 
@@ -76,6 +78,27 @@ describe('playing', () => {
     const {playback, clock} = startPlayback();
     playback.pause();
     expect(clock.isRunning()).toBe(false);
+  });
+
+  it('starts from an advancing position when no start is reported', () => {
+    const {playback, clock} = createPlayback();
+    playback.handleLoad(MEDIA);
+    playback.play();
+    playback.handlePosition({positionMs: 40, capturedAtMs: performance.now()});
+    jest.advanceTimersByTime(100);
+    expect(clock.getPositionMs()).toBe(140);
+  });
+
+  it('moves to the position at which the player really paused', () => {
+    const {playback, clock} = startPlayback();
+    jest.advanceTimersByTime(1000);
+    playback.pause();
+    playback.handlePosition({
+      positionMs: 1040,
+      capturedAtMs: performance.now(),
+    });
+    jest.advanceTimersByTime(1000);
+    expect(clock.getPositionMs()).toBe(1040);
   });
 
   it('holds the clock during buffering', () => {
