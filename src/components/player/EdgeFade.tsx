@@ -5,6 +5,7 @@ import type {LayoutSize} from '@/hooks/useLayoutSize';
 import {useTheme} from '@/theme/ThemeContext';
 
 const FADE_WIDTH = 44;
+const OVERHANG = 40;
 
 /**
  * Fades both sides of a view of the given size into the background colour. The fades are
@@ -17,13 +18,10 @@ export const EdgeFade = memo(function EdgeFadeView({
   const {background} = useTheme().colors;
   const gradientId = useId();
   return (
-    <Svg
-      width={width}
-      height={2 * height}
-      style={[styles.fade, {top: -height / 2}]}>
+    <Svg width={width} height={height + 2 * OVERHANG} style={styles.fade}>
       <Defs>
         <RadialGradient id={gradientId}>
-          <Stop offset={0.2} stopColor={background} stopOpacity={0.85} />
+          <Stop offset={0.3} stopColor={background} stopOpacity={0.85} />
           <Stop offset={1} stopColor={background} stopOpacity={0} />
         </RadialGradient>
       </Defs>
@@ -31,9 +29,9 @@ export const EdgeFade = memo(function EdgeFadeView({
         <Ellipse
           key={centreX}
           cx={centreX}
-          cy={height}
+          cy="50%"
           rx={FADE_WIDTH}
-          ry={height}
+          ry={height / 2 + OVERHANG}
           fill={`url(#${gradientId})`}
         />
       ))}
@@ -42,5 +40,5 @@ export const EdgeFade = memo(function EdgeFadeView({
 });
 
 const styles = StyleSheet.create({
-  fade: {position: 'absolute'},
+  fade: {position: 'absolute', top: -OVERHANG},
 });

@@ -44,7 +44,7 @@ export function ItemPlayer({
           icon="refresh-cw"
           iconColor="secondaryText"
           title="Updating the vibration"
-          description="This happens once. The player opens when it is done.">
+          description="The player opens when this is done.">
           <ImportProgressBar percent={result.percent} />
         </PlayerNotice>
       );

@@ -6,7 +6,7 @@ import {getArtworkGradient} from '@/theme/artworkGradients';
 import type {MediaItem} from '@/types/media';
 
 // From the top of the screen to the bottom.
-const TINT_OPACITIES = [0.38, 0.24, 0.08, 0, 0];
+const TINT_OPACITIES = [0.38, 0.28, 0.14, 0.02, 0, 0, 0];
 
 /** The item's blurred cover or video frame, or else the colour of its waveform artwork. */
 export function PlayerBackdrop({item}: {item: MediaItem}): ReactElement {

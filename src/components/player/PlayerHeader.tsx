@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {AppText} from '@/components/ui/AppText';
 import {IconButton} from '@/components/ui/IconButton';
 import type {PlayerMode} from '@/hooks/player/usePlayerMode';
@@ -18,38 +19,38 @@ interface PlayerHeaderProps {
 export function PlayerHeader({session, mode}: PlayerHeaderProps): ReactElement {
   const navigation = useNavigation();
   const {isFullScreen, isLocked} = mode;
-
-  function renderExit(): ReactElement {
-    return isFullScreen ? (
-      <View style={styles.leading}>
-        <IconButton
-          icon="arrow-left"
-          label="Back"
-          onPress={() => mode.setIsFullScreen(false)}
-        />
-        <AppText
-          role="heading"
-          variant="section"
-          isCompact
-          numberOfLines={1}
-          style={styles.title}>
-          {session.item.title}
-        </AppText>
-      </View>
-    ) : (
-      <View style={styles.leading}>
-        <IconButton
-          icon="chevron-down"
-          label="Close player"
-          onPress={() => navigation.goBack()}
-        />
-      </View>
-    );
-  }
+  const frame = useSafeAreaFrame();
+  const hasTitle = isFullScreen && frame.width > frame.height;
 
   return (
     <View style={[styles.header, isLocked && styles.lockedHeader]}>
-      {!isLocked && renderExit()}
+      {!isLocked && (
+        <View style={styles.leading}>
+          {isFullScreen ? (
+            <IconButton
+              icon="arrow-left"
+              label="Back"
+              onPress={() => mode.setIsFullScreen(false)}
+            />
+          ) : (
+            <IconButton
+              icon="chevron-down"
+              label="Close player"
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          {hasTitle && (
+            <AppText
+              role="heading"
+              variant="section"
+              isCompact
+              numberOfLines={1}
+              style={styles.title}>
+              {session.item.title}
+            </AppText>
+          )}
+        </View>
+      )}
       <LockableView isLocked={isLocked} style={styles.indicator}>
         <OutputIndicator playback={session.playback} />
       </LockableView>

@@ -8,7 +8,7 @@ import type {PlayerSession} from '@/hooks/player/usePlayerSession';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {overlayColors} from '@/theme/mediaOverlay';
 import {ThemeContext, themes} from '@/theme/ThemeContext';
-import {radii, sizes, spacing} from '@/theme/tokens';
+import {radii, spacing} from '@/theme/tokens';
 import {CaptionedMedia} from './CaptionedMedia';
 import {FullScreenOverlay} from './FullScreenOverlay';
 
@@ -28,6 +28,8 @@ export function VideoStage({session, mode}: VideoStageProps): ReactElement {
     session.playback.state,
     state => state.aspectRatio,
   );
+  const pictureHeight = Math.min(height, width / aspectRatio);
+  const sideMargin = (width - pictureHeight * aspectRatio) / 2;
   const fullScreenCaptionArea = {
     paddingHorizontal: Math.max(insets.left, insets.right) + spacing.lg,
     paddingBottom: insets.bottom + Math.max(footerHeight, spacing.lg),
@@ -37,10 +39,11 @@ export function VideoStage({session, mode}: VideoStageProps): ReactElement {
     <ThemeContext value={themes.dark}>
       <View onLayout={onLayout} style={[StyleSheet.absoluteFill, styles.stage]}>
         <View
+          collapsable={false}
           style={
             mode.isFullScreen
               ? styles.fullScreenPicture
-              : {height: Math.min(height, width / aspectRatio)}
+              : {height: pictureHeight}
           }>
           <CaptionedMedia
             session={session}
@@ -56,7 +59,7 @@ export function VideoStage({session, mode}: VideoStageProps): ReactElement {
             )}
           </CaptionedMedia>
           {!mode.isFullScreen && !mode.isLocked && (
-            <View style={styles.corner}>
+            <View style={[styles.corner, {right: sideMargin}]}>
               <View style={styles.buttonDisc} />
               <IconButton
                 icon="maximize"
@@ -76,13 +79,13 @@ const styles = StyleSheet.create({
   stage: {justifyContent: 'center'},
   fullScreenPicture: {flex: 1, backgroundColor: overlayColors.letterbox},
   captionArea: {
-    paddingHorizontal: sizes.touchTarget - spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
   },
+  // At the top, so that captions have the whole width.
   corner: {
     position: 'absolute',
-    right: 0,
-    bottom: 0,
+    top: 0,
     alignItems: 'center',
     justifyContent: 'center',
   },

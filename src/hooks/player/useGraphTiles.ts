@@ -65,6 +65,7 @@ export function useGraphTiles(
   {timeline, size, tapFilter}: TileOptions,
 ): GraphTile[] {
   const tileIndex = usePositionSelector(clock, getTileIndex);
+  const isMeasured = size.width > 0;
   const [tiles, setTiles] = useState<GraphTile[]>([]);
   const loadTiles = useMemo(
     () => createTileLoader({timeline, size, tapFilter}),
@@ -72,6 +73,9 @@ export function useGraphTiles(
   );
 
   useEffect(() => {
+    if (!isMeasured) {
+      return;
+    }
     let isCurrent = true;
     loadTiles([tileIndex - 1, tileIndex, tileIndex + 1])
       // The scheduler reads the same frames, and shows the failure to the user.
@@ -84,7 +88,7 @@ export function useGraphTiles(
     return () => {
       isCurrent = false;
     };
-  }, [loadTiles, tileIndex]);
+  }, [loadTiles, tileIndex, isMeasured]);
 
   return tiles;
 }

@@ -10,7 +10,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {clampValue} from '@/utils/clampValue';
 
 const DRAG_THRESHOLD = 3;
-// A finger can rest on the bar while its owner reads the time bubble.
+const MAX_TAP_DISTANCE = 16;
+// A finger can rest on the bar while the user reads the time bubble.
 const MAX_TAP_DURATION_MS = 5000;
 
 interface SeekGestureOptions {
@@ -83,6 +84,7 @@ export function useSeekGesture({
   });
   const tapGesture = useTapGesture({
     maxDuration: MAX_TAP_DURATION_MS,
+    maxDistance: MAX_TAP_DISTANCE,
     onDeactivate: seekToTouch,
   });
   const gesture = useCompetingGestures(panGesture, tapGesture);
