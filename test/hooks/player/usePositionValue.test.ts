@@ -5,8 +5,9 @@ import {usePositionValue} from '@/hooks/player/usePositionValue';
 
 const FRAME_INTERVAL_MS = 17;
 
+beforeAll(() => jest.useFakeTimers());
+
 async function runClock({durationMs, delayMs = 0}) {
-  jest.useFakeTimers();
   const clock = new MediaClock(CLOCK_FEEDS.none);
   const {result} = await renderHook(() => usePositionValue(clock, delayMs));
   clock.start();
