@@ -134,6 +134,7 @@ export function BrowserVideoView({
           })
         }
         onSeeked={() => callbacks.onSeekComplete()}
+        onPlaying={() => callbacks.onPlaybackStart()}
         onWaiting={() => callbacks.onBufferingChange(true)}
         onCanPlay={() => callbacks.onBufferingChange(false)}
         onEnded={() => callbacks.onEnd()}
