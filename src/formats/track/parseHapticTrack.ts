@@ -24,6 +24,7 @@ import {
 
 // A generator that normalises in floating point can exceed 1 by a rounding error.
 const MAX_ROUNDED_LEVEL = 1.001;
+const LEVEL_RANGE = 'a number from 0 to 1';
 const TIME_RANGE = `a number from 0 to ${MAX_TRACK_DURATION_MS}`;
 
 /** Parses a track or an AHAP file, and throws `HapticTrackError` with the cause. */
@@ -87,18 +88,30 @@ function readTimedList<Item extends {timeMs: number}>(
 ): Item[] {
   const entries = readArray(root[listName] ?? [], listName);
   const items = entries.map((entry, index) => {
-    if (!isJsonObject(entry)) {
-      throw createFieldError(`${listName}[${index}]`, 'an object', entry);
+    const fields = entry as JsonObject | null;
+    const timeMs = fields?.t;
+    const level = fields?.[levelKey];
+    if (
+      !isNumberUpTo(timeMs, MAX_TRACK_DURATION_MS) ||
+      !isNumberUpTo(level, MAX_ROUNDED_LEVEL)
+    ) {
+      throw createEntryError(entry, `${listName}[${index}]`, levelKey);
     }
-    const {t: timeMs, [levelKey]: level} = entry;
-    if (!isNumberUpTo(timeMs, MAX_TRACK_DURATION_MS)) {
-      throw createFieldError(`${listName}[${index}].t`, TIME_RANGE, timeMs);
-    }
-    if (!isNumberUpTo(level, MAX_ROUNDED_LEVEL)) {
-      const path = `${listName}[${index}].${levelKey}`;
-      throw createFieldError(path, 'a number from 0 to 1', level);
-    }
-    return createItem(timeMs, Math.min(level, 1));
+    return createItem(timeMs, level < 1 ? level : 1);
   });
   return sortByTime(items);
+}
+
+function createEntryError(
+  entry: unknown,
+  path: string,
+  levelKey: string,
+): HapticTrackError {
+  if (!isJsonObject(entry)) {
+    return createFieldError(path, 'an object', entry);
+  }
+  if (!isNumberUpTo(entry.t, MAX_TRACK_DURATION_MS)) {
+    return createFieldError(`${path}.t`, TIME_RANGE, entry.t);
+  }
+  return createFieldError(`${path}.${levelKey}`, LEVEL_RANGE, entry[levelKey]);
 }
