@@ -13,11 +13,9 @@ namespace {
 struct SalienceParameters {
   // Weight of a harmonic relative to the one below. Under 1, a pitch beats its subharmonics.
   float harmonicDecay = 0.9f;
-  // Share of a partial's strength that counts only as far as an adjacent harmonic matches it.
-  // Real sources have smooth spectra; chance alignments do not. A pure tone is still a pitch, so
-  // the fundamental loses less.
-  float overtoneSmoothing = 0.5f;
-  float fundamentalSmoothing = 0.25f;
+  // A pure tone is still a pitch, so the fundamental has this extra weight, which needs no
+  // adjacent harmonic.
+  float fundamentalBonus = 0.25f;
   // How far a peak may lie from a harmonic. The limit widens below the knee, where a Hz of error
   // is a larger interval.
   float minToleranceCents = 55;
@@ -33,23 +31,21 @@ constexpr SalienceParameters kParameters;
 constexpr std::size_t kHarmonicCount = 20;
 constexpr std::size_t kBinsPerOctave = 48;
 constexpr float kBinsPerCent = kBinsPerOctave / 1200.0f;
+// From 64 to 4096 Hz, which covers every peak.
 constexpr float kMinLogPitch = 6;
 constexpr std::size_t kPitchBinCount = 6 * kBinsPerOctave;
 // Three vectors hold twice maxToleranceCents at any alignment.
 constexpr std::size_t kPeakWidthBins = 3 * kLaneCount;
-// Harmonic 21 lies less than 4.5 octaves above the pitch.
-constexpr std::size_t kSpectrumBinCount = kPitchBinCount + 9 * kBinsPerOctave / 2;
+// The harmonic after the last one below kPitchBinCount is read too, and lies at most an octave
+// higher.
+constexpr std::size_t kSpectrumBinCount = kPitchBinCount + kBinsPerOctave;
 
 struct Harmonic {
+  float number = 0;
   float logNumber = 0;
   float weight = 0;
-  float smoothing = 0;
-  // Weight in the pitch estimate. A higher harmonic gives the pitch more precisely.
-  float pitchWeight = 0;
   std::size_t binOffset = 0;
-  // The adjacent harmonics. For the fundamental, both are harmonic 2.
-  std::size_t lowerBinOffset = 0;
-  std::size_t upperBinOffset = 0;
+  std::size_t nextBinOffset = 0;
 };
 using Harmonics = std::array<Harmonic, kHarmonicCount>;
 
@@ -58,12 +54,10 @@ struct LogSpectrum {
   std::array<float, kSpectrumBinCount> strengths{};
   // Which peak gave each strength. They are floats, to share the vector operations.
   std::array<float, kSpectrumBinCount> peakIndices{};
-  // The strengths from this bin on are 0.
-  std::size_t endBin = 0;
 };
 
 using Saliences = std::array<float, kPitchBinCount>;
-using ExplainedShares = std::array<float, SpectralPeakPicker::kMaxPeakCount>;
+using ExplainedStrengths = std::array<float, SpectralPeakPicker::kMaxPeakCount>;
 
 Harmonics createHarmonics() {
   const auto computeBinOffset = [](float number) {
@@ -73,14 +67,11 @@ Harmonics createHarmonics() {
   float weight = 1;
   for (std::size_t index = 0; index < kHarmonicCount; ++index) {
     const auto number = static_cast<float>(index + 1);
-    harmonics[index] = {
-        .logNumber = std::log2(number),
-        .weight = weight,
-        .smoothing = index == 0 ? kParameters.fundamentalSmoothing : kParameters.overtoneSmoothing,
-        .pitchWeight = weight * number,
-        .binOffset = computeBinOffset(number),
-        .lowerBinOffset = computeBinOffset(index == 0 ? 2 : number - 1),
-        .upperBinOffset = computeBinOffset(number + 1)};
+    harmonics[index] = {.number = number,
+                        .logNumber = std::log2(number),
+                        .weight = weight,
+                        .binOffset = computeBinOffset(number),
+                        .nextBinOffset = computeBinOffset(number + 1)};
     weight *= kParameters.harmonicDecay;
   }
   return harmonics;
@@ -113,35 +104,59 @@ LogSpectrum buildLogSpectrum(std::span<const SpectralPeak> peaks) {
                   strengths > previous ? peakIndices : loadFloat4(&spectrum.peakIndices[bin]));
       distances += float{kLaneCount};
     }
-    spectrum.endBin = alignedBin + kPeakWidthBins;
     peakIndices += 1.0f;
   }
   return spectrum;
 }
 
+// The weighted sum over the harmonics of four adjacent pitches. Half of a partial's strength counts
+// only as far as an adjacent harmonic matches it: real sources have smooth spectra, and chance
+// alignments do not.
+struct HarmonicSums {
+  Float4 previousStrengths{};
+  Float4 strengths{};
+  Float4 sums{};
+
+  void addHarmonic(float weight, Float4 nextStrengths) {
+    const Float4 adjacentStrengths = getLaneMaxima(previousStrengths, nextStrengths);
+    sums += weight / 2 * (strengths + getLaneMinima(strengths, adjacentStrengths));
+    previousStrengths = strengths;
+    strengths = nextStrengths;
+  }
+};
+
 Saliences sumHarmonics(const LogSpectrum& spectrum, const Harmonics& harmonics) {
-  Saliences saliences{};
-  for (const Harmonic& harmonic : harmonics) {
-    const float plainWeight = harmonic.weight * (1 - harmonic.smoothing);
-    const float smoothedWeight = harmonic.weight * harmonic.smoothing;
-    const std::size_t endBin =
-        std::min(kPitchBinCount, spectrum.endBin - std::min(spectrum.endBin, harmonic.binOffset));
-    for (std::size_t bin = 0; bin < endBin; bin += kLaneCount) {
-      const Float4 strengths = loadFloat4(&spectrum.strengths[bin + harmonic.binOffset]);
-      const Float4 adjacent =
-          getLaneMaxima(loadFloat4(&spectrum.strengths[bin + harmonic.lowerBinOffset]),
-                        loadFloat4(&spectrum.strengths[bin + harmonic.upperBinOffset]));
-      storeFloat4(&saliences[bin], loadFloat4(&saliences[bin]) + plainWeight * strengths +
-                                       smoothedWeight * getLaneMinima(strengths, adjacent));
+  const auto startSums = [&](std::size_t pitchBin) {
+    const Float4 fundamentals = loadFloat4(&spectrum.strengths[pitchBin]);
+    return HarmonicSums{.strengths = fundamentals,
+                        .sums = kParameters.fundamentalBonus * fundamentals};
+  };
+  Saliences saliences;
+  // Three vectors at a time, so that their additions overlap.
+  for (std::size_t pitchBin = 0; pitchBin < kPitchBinCount; pitchBin += 3 * kLaneCount) {
+    HarmonicSums low = startSums(pitchBin);
+    HarmonicSums middle = startSums(pitchBin + kLaneCount);
+    HarmonicSums high = startSums(pitchBin + 2 * kLaneCount);
+    for (const Harmonic& harmonic : harmonics) {
+      const std::size_t nextBin = pitchBin + harmonic.nextBinOffset;
+      low.addHarmonic(harmonic.weight, loadFloat4(&spectrum.strengths[nextBin]));
+      middle.addHarmonic(harmonic.weight, loadFloat4(&spectrum.strengths[nextBin + kLaneCount]));
+      high.addHarmonic(harmonic.weight, loadFloat4(&spectrum.strengths[nextBin + 2 * kLaneCount]));
+      if (nextBin >= kPitchBinCount) {
+        break;
+      }
     }
+    storeFloat4(&saliences[pitchBin], low.sums);
+    storeFloat4(&saliences[pitchBin + kLaneCount], middle.sums);
+    storeFloat4(&saliences[pitchBin + 2 * kLaneCount], high.sums);
   }
   return saliences;
 }
 
-// Fills all fields but the salience, and adds what the candidate explains to `explainedShares`.
+// Fills all fields but the salience, and adds what the candidate explains to `explainedStrengths`.
 PitchCandidate measureCandidate(std::size_t pitchBin, std::span<const SpectralPeak> peaks,
                                 const LogSpectrum& spectrum, const Harmonics& harmonics,
-                                float totalStrength, ExplainedShares& explainedShares) {
+                                float totalStrength, ExplainedStrengths& explainedStrengths) {
   float weightSum = 0;
   float pitchWeightSum = 0;
   float logPitchSum = 0;
@@ -149,30 +164,33 @@ PitchCandidate measureCandidate(std::size_t pitchBin, std::span<const SpectralPe
   float tonalitySum = 0;
   float strengthSum = 0;
   float explainedSum = 0;
+  // This start makes the candidate explain all of its fundamental.
+  float previousStrength = spectrum.strengths[pitchBin];
   for (const Harmonic& harmonic : harmonics) {
     const std::size_t bin = pitchBin + harmonic.binOffset;
-    if (bin >= spectrum.endBin) {
+    if (bin >= kPitchBinCount) {
       break;
     }
+    // A harmonic without a peak has strength 0 and adds nothing.
     const float strength = spectrum.strengths[bin];
-    if (strength == 0) {
-      continue;
-    }
     const auto peakIndex = static_cast<int>(spectrum.peakIndices[bin]);
     const SpectralPeak& peak = peaks[peakIndex];
     const float weight = strength * harmonic.weight;
-    const float pitchWeight = strength * harmonic.pitchWeight;
+    // A higher harmonic gives the pitch more precisely.
+    const float pitchWeight = weight * harmonic.number;
     weightSum += weight;
     pitchWeightSum += pitchWeight;
     logPitchSum += pitchWeight * (peak.logFrequency - harmonic.logNumber);
-    squaredAmplitudeSum += peak.amplitude * peak.amplitude;
+    squaredAmplitudeSum += peak.amplitude * peak.amplitude * strength / peak.strength;
     tonalitySum += weight * peak.tonality;
-    strengthSum += peak.strength;
-    explainedSum += weight * std::min(explainedShares[peakIndex], 1.0f);
-    const float adjacent = std::max(spectrum.strengths[pitchBin + harmonic.lowerBinOffset],
-                                    spectrum.strengths[pitchBin + harmonic.upperBinOffset]);
-    explainedShares[peakIndex] +=
-        bin == pitchBin ? 1 : kParameters.maxOvertoneRatio * adjacent / strength;
+    strengthSum += strength;
+    const float explainedStrength = explainedStrengths[peakIndex];
+    explainedSum += harmonic.weight * std::min(explainedStrength, strength);
+    const float adjacentStrength =
+        std::max(previousStrength, spectrum.strengths[pitchBin + harmonic.nextBinOffset]);
+    explainedStrengths[peakIndex] +=
+        std::min(strength, kParameters.maxOvertoneRatio * adjacentStrength);
+    previousStrength = strength;
   }
   return {.logPitch = logPitchSum / pitchWeightSum,
           .amplitude = std::sqrt(squaredAmplitudeSum / 2),
@@ -204,10 +222,10 @@ CandidateFrame findPitchCandidates(std::span<const SpectralPeak> peaks) {
   for (const SpectralPeak& peak : peaks) {
     frame.totalStrength += peak.strength;
   }
-  ExplainedShares explainedShares{};
+  ExplainedStrengths explainedStrengths{};
   for (std::size_t index = 0; index < frame.candidateCount; ++index) {
     frame.candidates[index] = measureCandidate(pitchBins[index], peaks, spectrum, harmonics,
-                                               frame.totalStrength, explainedShares);
+                                               frame.totalStrength, explainedStrengths);
     frame.candidates[index].salience = saliences[pitchBins[index]];
   }
   return frame;

@@ -13,6 +13,8 @@ namespace {
 struct PeakParameters {
   // Fourth root of -80 dB. A peak further below the strongest bin is rounding noise.
   float minRelativeRoot = 0.1f;
+  // Fourth root of 3 dB. A peak closer to the noise floor is not worth measuring.
+  float minRootAboveFloor = 1.09f;
   // Two first-order high-passes, much like A-weighting: bass has much of a mix's energy but little
   // of its loudness.
   float lowerCornerHz = 120;
@@ -24,6 +26,8 @@ struct PeakParameters {
 constexpr PeakParameters kParameters;
 
 constexpr float kBinWidthHz = float{kAnalysisSampleRateHz} / SpectralPeakPicker::kWindowSize;
+// The noise floor is a mean over 250 Hz.
+constexpr std::size_t kFloorBinCount = 16;
 // Keeps decaying averages out of the slow subnormal range during digital silence.
 constexpr float kMinPower = 1e-20f;
 
@@ -50,21 +54,17 @@ SpectralPeakPicker::SpectralPeakPicker() {
 
 // 1. Take the fourth root of each bin's magnitude. On that scale the top of a Hann lobe is almost
 //    a parabola, and a mean over bins is hardly raised by peaks.
-// 2. Interpolate the frequency and amplitude of each local maximum.
+// 2. Interpolate the frequency and amplitude of each local maximum above that mean, the noise
+// floor.
 // 3. Subtract the noise floor, attenuate bass and sustained partials, and compress.
 std::span<const SpectralPeak> SpectralPeakPicker::findPeaks(
     std::span<const float, kWindowSize> samples) {
   computeSpectrum(samples);
-  const std::size_t peakCount =
-      findLocalMaxima(magnitudeRoots_, kParameters.minRelativeRoot, peakBins_);
-  // Repeats of the last peak fill the last vector.
-  for (std::size_t peakIndex = peakCount; peakIndex < roundUpToLanes(peakCount); ++peakIndex) {
-    peakBins_[peakIndex] = peakBins_[peakCount - 1];
+  collectRawPeaks();
+  for (std::size_t index = 0; index < rawPeaks_.count; index += kLaneCount) {
+    measureFourPeaks(index);
   }
-  for (std::size_t peakIndex = 0; peakIndex < peakCount; peakIndex += kLaneCount) {
-    measureFourPeaks(peakIndex);
-  }
-  return std::span(peaks_).first(peakCount);
+  return std::span(peaks_).first(rawPeaks_.count);
 }
 
 void SpectralPeakPicker::computeSpectrum(std::span<const float, kWindowSize> samples) {
@@ -96,16 +96,33 @@ float SpectralPeakPicker::computeFloorRoot(std::size_t bin) const {
   return sumLanes(sums) / kFloorBinCount;
 }
 
-void SpectralPeakPicker::measureFourPeaks(std::size_t firstPeakIndex) {
-  const auto gatherLanes = [bins = &peakBins_[firstPeakIndex]](auto getValue) {
-    return Float4{getValue(bins[0]), getValue(bins[1]), getValue(bins[2]), getValue(bins[3])};
-  };
-  const Float4 bins = gatherLanes([](std::size_t bin) { return static_cast<float>(bin); });
-  const Float4 left = gatherLanes([&](std::size_t bin) { return magnitudeRoots_[bin - 1]; });
-  const Float4 centre = gatherLanes([&](std::size_t bin) { return magnitudeRoots_[bin]; });
-  const Float4 right = gatherLanes([&](std::size_t bin) { return magnitudeRoots_[bin + 1]; });
-  const Float4 sustained = gatherLanes([&](std::size_t bin) { return sustainedMagnitudes_[bin]; });
-  const Float4 floorRoots = gatherLanes([&](std::size_t bin) { return computeFloorRoot(bin); });
+void SpectralPeakPicker::collectRawPeaks() {
+  std::array<std::size_t, kMaxPeakCount> bins;
+  const std::size_t maximumCount =
+      findLocalMaxima(magnitudeRoots_, kParameters.minRelativeRoot, bins);
+  std::size_t count = 0;
+  for (const std::size_t bin : std::span(bins).first(maximumCount)) {
+    const float floorRoot = computeFloorRoot(bin);
+    rawPeaks_.bins[count] = static_cast<float>(bin);
+    rawPeaks_.leftRoots[count] = magnitudeRoots_[bin - 1];
+    rawPeaks_.centreRoots[count] = magnitudeRoots_[bin];
+    rawPeaks_.rightRoots[count] = magnitudeRoots_[bin + 1];
+    rawPeaks_.floorRoots[count] = floorRoot;
+    rawPeaks_.sustainedMagnitudes[count] = sustainedMagnitudes_[bin];
+    count +=
+        static_cast<std::size_t>(magnitudeRoots_[bin] > kParameters.minRootAboveFloor * floorRoot);
+  }
+  rawPeaks_.count = count;
+}
+
+// Lanes past rawPeaks_.count give meaningless peaks, which findPeaks does not return.
+void SpectralPeakPicker::measureFourPeaks(std::size_t firstIndex) {
+  const Float4 bins = loadFloat4(&rawPeaks_.bins[firstIndex]);
+  const Float4 left = loadFloat4(&rawPeaks_.leftRoots[firstIndex]);
+  const Float4 centre = loadFloat4(&rawPeaks_.centreRoots[firstIndex]);
+  const Float4 right = loadFloat4(&rawPeaks_.rightRoots[firstIndex]);
+  const Float4 floorRoots = loadFloat4(&rawPeaks_.floorRoots[firstIndex]);
+  const Float4 sustained = loadFloat4(&rawPeaks_.sustainedMagnitudes[firstIndex]);
 
   const Float4 offsets = 0.5f * (right - left) / ((centre - left) + (centre - right));
   const Float4 frequenciesHz = (bins + offsets) * kBinWidthHz;
@@ -119,8 +136,8 @@ void SpectralPeakPicker::measureFourPeaks(std::size_t firstPeakIndex) {
   const Float4 logFrequencies = approximateLog2(frequenciesHz);
   const Float4 tonalities = excesses / amplitudes;
   for (std::size_t lane = 0; lane < kLaneCount; ++lane) {
-    peaks_[firstPeakIndex + lane] = {logFrequencies[lane], amplitudes[lane], strengths[lane],
-                                     tonalities[lane]};
+    peaks_[firstIndex + lane] = {logFrequencies[lane], amplitudes[lane], strengths[lane],
+                                 tonalities[lane]};
   }
 }
 

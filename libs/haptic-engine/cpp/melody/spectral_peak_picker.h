@@ -21,8 +21,8 @@ class SpectralPeakPicker {
  public:
   // 64 ms, which separates the harmonics of the lowest voices.
   static constexpr std::size_t kWindowSize = 1024;
-  // Up to 4.5 kHz. Higher harmonics of a moving pitch smear into noise.
-  static constexpr std::size_t kBinCount = 288;
+  // Up to 4 kHz. Higher harmonics of a moving pitch smear into noise.
+  static constexpr std::size_t kBinCount = 256;
   static constexpr std::size_t kMaxPeakCount = kBinCount / 2;
 
   SpectralPeakPicker();
@@ -31,18 +31,23 @@ class SpectralPeakPicker {
   std::span<const SpectralPeak> findPeaks(std::span<const float, kWindowSize> samples);
 
  private:
-  // The noise floor is a mean over 250 Hz.
-  static constexpr std::size_t kFloorBinCount = 16;
+  // The local maxima of one frame, as one array per field so that four fit a vector.
+  struct RawPeaks {
+    using Field = std::array<float, kMaxPeakCount>;
+    Field bins, leftRoots, centreRoots, rightRoots, floorRoots, sustainedMagnitudes;
+    std::size_t count = 0;
+  };
 
   void computeSpectrum(std::span<const float, kWindowSize> samples);
   float computeFloorRoot(std::size_t bin) const;
-  void measureFourPeaks(std::size_t firstPeakIndex);
+  void collectRawPeaks();
+  void measureFourPeaks(std::size_t firstIndex);
 
   RealFft fft_{kWindowSize};
   std::array<float, kWindowSize> window_{};
   std::array<float, kBinCount> magnitudeRoots_{};  // Fourth roots.
   std::array<float, kBinCount> sustainedMagnitudes_{};
-  std::array<std::size_t, kMaxPeakCount> peakBins_{};
+  RawPeaks rawPeaks_{};
   std::array<SpectralPeak, kMaxPeakCount> peaks_{};
 };
 

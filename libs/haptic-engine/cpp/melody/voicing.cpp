@@ -12,7 +12,7 @@ namespace {
 // A frame's evidence for a melody is `bias` plus the weighted cues, in units of log-odds. Levels
 // enter only as log2 of a ratio to nearby frames, so the gain of the recording has no effect.
 struct VoicingParameters {
-  float bias = -1.9f;
+  float bias = -2;
   // Salience against the strength of the whole mix within mixTimeFrames.
   float prominenceWeight = 0.9f;
   float mixTimeFrames = 200;
