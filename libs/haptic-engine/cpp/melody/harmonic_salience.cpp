@@ -57,7 +57,6 @@ struct LogSpectrum {
 };
 
 using Saliences = std::array<float, kPitchBinCount>;
-using ExplainedStrengths = std::array<float, SpectralPeakPicker::kMaxPeakCount>;
 
 Harmonics createHarmonics() {
   const auto computeBinOffset = [](float number) {
@@ -156,7 +155,7 @@ Saliences sumHarmonics(const LogSpectrum& spectrum, const Harmonics& harmonics) 
 // Fills all fields but the salience, and adds what the candidate explains to `explainedStrengths`.
 PitchCandidate measureCandidate(std::size_t pitchBin, std::span<const SpectralPeak> peaks,
                                 const LogSpectrum& spectrum, const Harmonics& harmonics,
-                                float totalStrength, ExplainedStrengths& explainedStrengths) {
+                                float totalStrength, PeakStrengths& explainedStrengths) {
   float weightSum = 0;
   float pitchWeightSum = 0;
   float logPitchSum = 0;
@@ -206,7 +205,7 @@ PitchCandidate measureCandidate(std::size_t pitchBin, std::span<const SpectralPe
 // 2. For each pitch, sum the strengths at its harmonics, discounting isolated ones.
 // 3. Keep the highest local maxima of that sum.
 // 4. Measure each one from the peaks at its harmonics, the most salient first.
-CandidateFrame findPitchCandidates(std::span<const SpectralPeak> peaks) {
+SalientPitches findSalientPitches(std::span<const SpectralPeak> peaks) {
   static const Harmonics harmonics = createHarmonics();
   const LogSpectrum spectrum = buildLogSpectrum(peaks);
   const Saliences saliences = sumHarmonics(spectrum, harmonics);
@@ -214,21 +213,26 @@ CandidateFrame findPitchCandidates(std::span<const SpectralPeak> peaks) {
   std::array<std::size_t, kPitchBinCount / 2> pitchBins;
   const std::size_t maximumCount =
       findLocalMaxima(saliences, kParameters.minRelativeSalience, pitchBins);
-  CandidateFrame frame{.candidateCount = std::min(maximumCount, kMaxCandidateCount)};
+  const std::size_t candidateCount = std::min(maximumCount, kMaxCandidateCount);
   std::partial_sort(
-      pitchBins.begin(), pitchBins.begin() + frame.candidateCount, pitchBins.begin() + maximumCount,
+      pitchBins.begin(), pitchBins.begin() + candidateCount, pitchBins.begin() + maximumCount,
       [&](std::size_t left, std::size_t right) { return saliences[left] > saliences[right]; });
 
+  SalientPitches result{.frame = {.candidateCount = candidateCount}};
+  CandidateFrame& frame = result.frame;
   for (const SpectralPeak& peak : peaks) {
     frame.totalStrength += peak.strength;
   }
-  ExplainedStrengths explainedStrengths{};
-  for (std::size_t index = 0; index < frame.candidateCount; ++index) {
+  PeakStrengths explainedStrengths{};
+  for (std::size_t index = 0; index < candidateCount; ++index) {
     frame.candidates[index] = measureCandidate(pitchBins[index], peaks, spectrum, harmonics,
                                                frame.totalStrength, explainedStrengths);
     frame.candidates[index].salience = saliences[pitchBins[index]];
+    if (index == 0) {
+      result.firstCandidateStrengths = explainedStrengths;
+    }
   }
-  return frame;
+  return result;
 }
 
 }  // namespace tunefelt

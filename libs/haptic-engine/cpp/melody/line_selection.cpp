@@ -2,9 +2,7 @@
 
 #include <algorithm>
 #include <cmath>
-#include <limits>
 
-#include "dsp/simd.h"
 #include "melody/local_means.h"
 
 namespace tunefelt {
@@ -15,12 +13,10 @@ struct SelectionParameters {
   float fluctuationBonus = 2;
   // Per frame of ContourStatistics::frameCount. Chords outlast the notes of a melody.
   float durationPenalty = 0.015f;
-  // A contour is bass as far as it is low (from 180 Hz, fully at 127 Hz) and fixed in pitch. The
-  // second condition exempts a low voice.
-  float bassLogPitch = 7.5f;
-  float bassTransitionOctaves = 0.5f;
-  float maxBassFluctuation = 0.15f;
-  float bassAttenuation = 0.6f;
+  // A low contour is bass as far as its pitch is fixed, which exempts a low voice. Bass is selected
+  // only when it plays almost alone.
+  float maxBassFluctuation = 0.1f;
+  float bassAttenuation = 0.85f;
   float registerTimeFrames = 200;
   // Costs are in log2 of the score: a cost of 1 equals half the score for one frame.
   float registerCostPerOctave = 0.5f;
@@ -32,23 +28,16 @@ constexpr SelectionParameters kParameters;
 
 using Scores = PerCandidate<float>;
 
-float computeBassAttenuation(const PitchCandidate& candidate, const ContourStatistics& contour) {
-  const float lowness =
-      (kParameters.bassLogPitch - candidate.logPitch) / kParameters.bassTransitionOctaves;
-  const float steadiness = 1 - contour.fluctuation / kParameters.maxBassFluctuation;
-  return kParameters.bassAttenuation * std::clamp(lowness, 0.0f, 1.0f) * std::max(steadiness, 0.0f);
+float computeBassGain(const PitchCandidate& candidate, const ContourStatistics& contour) {
+  const float steadiness = std::max(1 - contour.fluctuation / kParameters.maxBassFluctuation, 0.0f);
+  return candidate.logPitch < kMaxBassLogPitch ? 1 - kParameters.bassAttenuation * steadiness : 1;
 }
 
 Scores scoreCandidates(const CandidateFrame& frame, const ContourFrame& contours) {
-  const float strongestAttenuation = computeBassAttenuation(frame.candidates[0], contours[0]);
   Scores scores{};
   for (std::size_t index = 0; index < frame.candidateCount; ++index) {
-    const PitchCandidate& candidate = frame.candidates[index];
     const ContourStatistics& contour = contours[index];
-    // The overtones of a bass note are attenuated with it, or they would win in its place.
-    const float attenuation = std::max(computeBassAttenuation(candidate, contour),
-                                       strongestAttenuation * (1 - candidate.exclusiveShare));
-    scores[index] = contour.meanSalience * (1 - attenuation) *
+    scores[index] = contour.meanSalience * computeBassGain(frame.candidates[index], contour) *
                     (1 + kParameters.fluctuationBonus * contour.fluctuation) /
                     (1 + kParameters.durationPenalty * contour.frameCount);
   }

@@ -5,7 +5,7 @@
 #include <utility>
 
 #include "analysis_rates.h"
-#include "melody/harmonic_salience.h"
+#include "melody/bass_cancellation.h"
 #include "melody/line_selection.h"
 #include "melody/pitch_contours.h"
 #include "melody/voicing.h"

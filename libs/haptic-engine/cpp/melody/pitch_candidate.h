@@ -7,6 +7,9 @@ namespace tunefelt {
 
 inline constexpr std::size_t kMaxCandidateCount = 6;
 
+// log2 of 150 Hz.
+inline constexpr float kMaxBassLogPitch = 7.23f;
+
 // One value for each candidate of a frame.
 template <typename Value>
 using PerCandidate = std::array<Value, kMaxCandidateCount>;
@@ -22,9 +25,9 @@ struct PitchCandidate {
 };
 
 struct CandidateFrame {
-  PerCandidate<PitchCandidate> candidates{};  // By descending salience.
+  PerCandidate<PitchCandidate> candidates{};  // The first is the most salient.
   std::size_t candidateCount = 0;
-  float totalStrength = 0;  // Sum over all spectral peaks.
+  float totalStrength = 0;  // Sum over the spectral peaks, without a cancelled bass.
 };
 
 }  // namespace tunefelt
