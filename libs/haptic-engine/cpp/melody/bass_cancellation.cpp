@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <array>
+#include <cmath>
 
 #include "melody/harmonic_salience.h"
 
@@ -9,8 +10,14 @@ namespace tunefelt {
 namespace {
 
 struct CancellationParameters {
-  // A low candidate with a smaller spectrumShare is often just the common root of a chord.
-  float minBassShare = 0.5f;
+  // Bass lies below 150 Hz and has much of its power in the fundamental. A horn or an open vowel
+  // of that pitch has its power in the formants.
+  float maxBassLogPitch = 7.23f;
+  float minFundamentalShare = 0.15f;
+  // How far a partial may lie from a harmonic, as a share of the fundamental.
+  float maxInharmonicity = 0.15f;
+  // What a partial has beyond this multiple of the nearby harmonics belongs to another source.
+  float maxPartialRatio = 1.25f;
   // Under 1, so that the noise beside a lone bass does not become the whole spectrum.
   float cancelledShare = 0.9f;
   // A candidate that is not this far above the bass is its remainder or a subharmonic.
@@ -18,31 +25,71 @@ struct CancellationParameters {
 };
 constexpr CancellationParameters kParameters;
 
-CandidateFrame findResidualPitches(std::span<const SpectralPeak> peaks,
-                                   const PeakStrengths& bassStrengths) {
+// 4 kHz is harmonic 63 of the lowest pitch; the rest is room for the harmonics above a partial.
+constexpr std::size_t kMaxHarmonicNumber = 63;
+using HarmonicStrengths = std::array<float, kMaxHarmonicNumber + 3>;
+
+// Returns 0 if `peak` is no harmonic of `logPitch`.
+std::size_t findHarmonicNumber(const SpectralPeak& peak, float logPitch) {
+  const float ratio = std::exp2(peak.logFrequency - logPitch);
+  const float number = std::round(ratio);
+  const bool isHarmonic =
+      std::abs(ratio - number) < kParameters.maxInharmonicity && number <= kMaxHarmonicNumber;
+  return isHarmonic ? static_cast<std::size_t>(number) : 0;
+}
+
+// It reads two harmonics on either side, because some timbres have odd harmonics only.
+float estimateBassStrength(const HarmonicStrengths& strengths, std::size_t number) {
+  if (number < 2) {
+    return strengths[number];
+  }
+  const float nearbyStrength = std::max(
+      {strengths[number - 2], strengths[number - 1], strengths[number + 1], strengths[number + 2]});
+  return kParameters.maxPartialRatio * nearbyStrength;
+}
+
+CandidateFrame findResidualPitches(std::span<const SpectralPeak> peaks, float bassLogPitch) {
+  std::array<std::size_t, SpectralPeakPicker::kMaxPeakCount> harmonicNumbers;
+  HarmonicStrengths strengths{};
+  for (std::size_t index = 0; index < peaks.size(); ++index) {
+    harmonicNumbers[index] = findHarmonicNumber(peaks[index], bassLogPitch);
+    strengths[harmonicNumbers[index]] = peaks[index].strength;
+  }
+  strengths[0] = 0;
+
   std::array<SpectralPeak, SpectralPeakPicker::kMaxPeakCount> residualPeaks;
   for (std::size_t index = 0; index < peaks.size(); ++index) {
+    const float bassStrength =
+        std::min(estimateBassStrength(strengths, harmonicNumbers[index]), peaks[index].strength);
     residualPeaks[index] = peaks[index];
-    residualPeaks[index].strength -=
-        kParameters.cancelledShare * std::min(bassStrengths[index], peaks[index].strength);
+    residualPeaks[index].strength -= kParameters.cancelledShare * bassStrength;
   }
-  return findSalientPitches(std::span(residualPeaks).first(peaks.size())).frame;
+  return findSalientPitches(std::span(residualPeaks).first(peaks.size()));
 }
 
 }  // namespace
 
+bool isBass(const PitchCandidate& candidate) {
+  return candidate.logPitch < kParameters.maxBassLogPitch &&
+         candidate.fundamentalShare > kParameters.minFundamentalShare;
+}
+
+bool isChordRoot(const PitchCandidate& candidate) {
+  return candidate.logPitch < kParameters.maxBassLogPitch && candidate.fundamentalShare == 0;
+}
+
 // The overtones of a loud bass can fill every candidate slot. Estimation and cancellation
 // (Klapuri, 2003) prevents that:
-// 1. Find the salient pitches. Unless the first is low and dominant, they are the result.
+// 1. Find the salient pitches. Unless the first is bass, they are the result.
 // 2. Subtract its partials from the peaks, and search again.
-// 3. Return the low pitch, which may still be a voice, and the pitches found above it.
+// 3. Return the bass, which may still be a voice, and the pitches found above it.
 CandidateFrame findPitchCandidates(std::span<const SpectralPeak> peaks) {
-  const SalientPitches pitches = findSalientPitches(peaks);
-  const PitchCandidate& bass = pitches.frame.candidates[0];
-  if (bass.logPitch >= kMaxBassLogPitch || bass.spectrumShare < kParameters.minBassShare) {
-    return pitches.frame;
+  const CandidateFrame pitches = findSalientPitches(peaks);
+  const PitchCandidate& bass = pitches.candidates[0];
+  if (!isBass(bass)) {
+    return pitches;
   }
-  const CandidateFrame residual = findResidualPitches(peaks, pitches.firstCandidateStrengths);
+  const CandidateFrame residual = findResidualPitches(peaks, bass.logPitch);
   CandidateFrame frame{
       .candidates = {bass}, .candidateCount = 1, .totalStrength = residual.totalStrength};
   for (const PitchCandidate& candidate :

@@ -18,7 +18,7 @@ struct SalienceParameters {
   float fundamentalBonus = 0.25f;
   // How far a peak may lie from a harmonic. The limit widens below the knee, where a Hz of error
   // is a larger interval.
-  float minToleranceCents = 55;
+  float minToleranceCents = 50;
   float maxToleranceCents = 110;
   float toleranceKneeLogFrequency = 10;
   float toleranceCentsPerOctave = 20;
@@ -54,9 +54,12 @@ struct LogSpectrum {
   std::array<float, kSpectrumBinCount> strengths{};
   // Which peak gave each strength. They are floats, to share the vector operations.
   std::array<float, kSpectrumBinCount> peakIndices{};
+
+  int getPeakIndex(std::size_t bin) const { return static_cast<int>(peakIndices[bin]); }
 };
 
 using Saliences = std::array<float, kPitchBinCount>;
+using PeakStrengths = std::array<float, SpectralPeakPicker::kMaxPeakCount>;
 
 Harmonics createHarmonics() {
   const auto computeBinOffset = [](float number) {
@@ -156,6 +159,11 @@ Saliences sumHarmonics(const LogSpectrum& spectrum, const Harmonics& harmonics) 
 PitchCandidate measureCandidate(std::size_t pitchBin, std::span<const SpectralPeak> peaks,
                                 const LogSpectrum& spectrum, const Harmonics& harmonics,
                                 float totalStrength, PeakStrengths& explainedStrengths) {
+  // A peak counts in proportion to how closely it matches the harmonic.
+  const auto computeSquaredAmplitude = [&](std::size_t bin) {
+    const SpectralPeak& peak = peaks[spectrum.getPeakIndex(bin)];
+    return peak.amplitude * peak.amplitude * (spectrum.strengths[bin] / peak.strength);
+  };
   float weightSum = 0;
   float pitchWeightSum = 0;
   float logPitchSum = 0;
@@ -163,6 +171,9 @@ PitchCandidate measureCandidate(std::size_t pitchBin, std::span<const SpectralPe
   float tonalitySum = 0;
   float strengthSum = 0;
   float explainedSum = 0;
+  // A series without its fundamental may be a chord's root, which must not explain its notes.
+  const float maxOvertoneRatio =
+      spectrum.strengths[pitchBin] > 0 ? kParameters.maxOvertoneRatio : 0;
   // This start makes the candidate explain all of its fundamental.
   float previousStrength = spectrum.strengths[pitchBin];
   for (const Harmonic& harmonic : harmonics) {
@@ -172,7 +183,7 @@ PitchCandidate measureCandidate(std::size_t pitchBin, std::span<const SpectralPe
     }
     // A harmonic without a peak has strength 0 and adds nothing.
     const float strength = spectrum.strengths[bin];
-    const auto peakIndex = static_cast<int>(spectrum.peakIndices[bin]);
+    const int peakIndex = spectrum.getPeakIndex(bin);
     const SpectralPeak& peak = peaks[peakIndex];
     const float weight = strength * harmonic.weight;
     // A higher harmonic gives the pitch more precisely.
@@ -180,22 +191,22 @@ PitchCandidate measureCandidate(std::size_t pitchBin, std::span<const SpectralPe
     weightSum += weight;
     pitchWeightSum += pitchWeight;
     logPitchSum += pitchWeight * (peak.logFrequency - harmonic.logNumber);
-    squaredAmplitudeSum += peak.amplitude * peak.amplitude * strength / peak.strength;
+    squaredAmplitudeSum += computeSquaredAmplitude(bin);
     tonalitySum += weight * peak.tonality;
     strengthSum += strength;
     const float explainedStrength = explainedStrengths[peakIndex];
     explainedSum += harmonic.weight * std::min(explainedStrength, strength);
     const float adjacentStrength =
         std::max(previousStrength, spectrum.strengths[pitchBin + harmonic.nextBinOffset]);
-    explainedStrengths[peakIndex] +=
-        std::min(strength, kParameters.maxOvertoneRatio * adjacentStrength);
+    explainedStrengths[peakIndex] += std::min(strength, maxOvertoneRatio * adjacentStrength);
     previousStrength = strength;
   }
   return {.logPitch = logPitchSum / pitchWeightSum,
           .amplitude = std::sqrt(squaredAmplitudeSum / 2),
           .tonality = tonalitySum / weightSum,
           .spectrumShare = strengthSum / totalStrength,
-          .exclusiveShare = 1 - explainedSum / weightSum};
+          .exclusiveShare = 1 - explainedSum / weightSum,
+          .fundamentalShare = computeSquaredAmplitude(pitchBin) / squaredAmplitudeSum};
 }
 
 }  // namespace
@@ -205,7 +216,7 @@ PitchCandidate measureCandidate(std::size_t pitchBin, std::span<const SpectralPe
 // 2. For each pitch, sum the strengths at its harmonics, discounting isolated ones.
 // 3. Keep the highest local maxima of that sum.
 // 4. Measure each one from the peaks at its harmonics, the most salient first.
-SalientPitches findSalientPitches(std::span<const SpectralPeak> peaks) {
+CandidateFrame findSalientPitches(std::span<const SpectralPeak> peaks) {
   static const Harmonics harmonics = createHarmonics();
   const LogSpectrum spectrum = buildLogSpectrum(peaks);
   const Saliences saliences = sumHarmonics(spectrum, harmonics);
@@ -218,8 +229,7 @@ SalientPitches findSalientPitches(std::span<const SpectralPeak> peaks) {
       pitchBins.begin(), pitchBins.begin() + candidateCount, pitchBins.begin() + maximumCount,
       [&](std::size_t left, std::size_t right) { return saliences[left] > saliences[right]; });
 
-  SalientPitches result{.frame = {.candidateCount = candidateCount}};
-  CandidateFrame& frame = result.frame;
+  CandidateFrame frame{.candidateCount = candidateCount};
   for (const SpectralPeak& peak : peaks) {
     frame.totalStrength += peak.strength;
   }
@@ -228,11 +238,8 @@ SalientPitches findSalientPitches(std::span<const SpectralPeak> peaks) {
     frame.candidates[index] = measureCandidate(pitchBins[index], peaks, spectrum, harmonics,
                                                frame.totalStrength, explainedStrengths);
     frame.candidates[index].salience = saliences[pitchBins[index]];
-    if (index == 0) {
-      result.firstCandidateStrengths = explainedStrengths;
-    }
   }
-  return result;
+  return frame;
 }
 
 }  // namespace tunefelt

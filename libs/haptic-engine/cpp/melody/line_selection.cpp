@@ -3,6 +3,7 @@
 #include <algorithm>
 #include <cmath>
 
+#include "melody/bass_cancellation.h"
 #include "melody/local_means.h"
 
 namespace tunefelt {
@@ -13,11 +14,12 @@ struct SelectionParameters {
   float fluctuationBonus = 2;
   // Per frame of ContourStatistics::frameCount. Chords outlast the notes of a melody.
   float durationPenalty = 0.015f;
-  // A low contour is bass as far as its pitch is fixed, which exempts a low voice. Bass is selected
-  // only when it plays almost alone.
-  float maxBassFluctuation = 0.1f;
-  float bassAttenuation = 0.85f;
-  float registerTimeFrames = 200;
+  // Bass is selected only when it plays almost alone, and a chord's notes outrank its root.
+  float bassAttenuation = 0.8f;
+  float chordRootAttenuation = 0.65f;
+  // Both attenuations fade out towards this fluctuation, which exempts voices.
+  float voiceFluctuation = 0.1f;
+  float registerTimeFrames = 150;
   // Costs are in log2 of the score: a cost of 1 equals half the score for one frame.
   float registerCostPerOctave = 0.5f;
   float maxRegisterCost = 0.5f;
@@ -28,16 +30,20 @@ constexpr SelectionParameters kParameters;
 
 using Scores = PerCandidate<float>;
 
-float computeBassGain(const PitchCandidate& candidate, const ContourStatistics& contour) {
-  const float steadiness = std::max(1 - contour.fluctuation / kParameters.maxBassFluctuation, 0.0f);
-  return candidate.logPitch < kMaxBassLogPitch ? 1 - kParameters.bassAttenuation * steadiness : 1;
+float computeAccompanimentGain(const PitchCandidate& candidate, const ContourStatistics& contour) {
+  const float steadiness = std::max(1 - contour.fluctuation / kParameters.voiceFluctuation, 0.0f);
+  if (isBass(candidate)) {
+    return 1 - kParameters.bassAttenuation * steadiness;
+  }
+  return isChordRoot(candidate) ? 1 - kParameters.chordRootAttenuation * steadiness : 1;
 }
 
 Scores scoreCandidates(const CandidateFrame& frame, const ContourFrame& contours) {
   Scores scores{};
   for (std::size_t index = 0; index < frame.candidateCount; ++index) {
     const ContourStatistics& contour = contours[index];
-    scores[index] = contour.meanSalience * computeBassGain(frame.candidates[index], contour) *
+    scores[index] = contour.meanSalience *
+                    computeAccompanimentGain(frame.candidates[index], contour) *
                     (1 + kParameters.fluctuationBonus * contour.fluctuation) /
                     (1 + kParameters.durationPenalty * contour.frameCount);
   }

@@ -7,21 +7,19 @@ namespace tunefelt {
 
 inline constexpr std::size_t kMaxCandidateCount = 6;
 
-// log2 of 150 Hz.
-inline constexpr float kMaxBassLogPitch = 7.23f;
-
 // One value for each candidate of a frame.
 template <typename Value>
 using PerCandidate = std::array<Value, kMaxCandidateCount>;
 
 // A harmonic series in one frame.
 struct PitchCandidate {
-  float logPitch = 0;        // log2 of the fundamental in Hz, so differences are in octaves.
-  float salience = 0;        // Weighted sum of the strengths of its partials.
-  float amplitude = 0;       // RMS of its partials.
-  float tonality = 0;        // Mean SpectralPeak::tonality of its partials.
-  float spectrumShare = 0;   // Share of the frame's totalStrength in its partials.
-  float exclusiveShare = 0;  // Share of its salience that no more salient candidate explains.
+  float logPitch = 0;          // log2 of the fundamental in Hz, so differences are in octaves.
+  float salience = 0;          // Weighted sum of the strengths of its partials.
+  float amplitude = 0;         // RMS of its partials.
+  float tonality = 0;          // Mean SpectralPeak::tonality of its partials.
+  float spectrumShare = 0;     // Share of the frame's totalStrength in its partials.
+  float exclusiveShare = 0;    // Share of its salience that no more salient candidate explains.
+  float fundamentalShare = 0;  // Share of its power in the fundamental.
 };
 
 struct CandidateFrame {

@@ -4,6 +4,7 @@
 #include <cmath>
 #include <limits>
 
+#include "dsp/segmentation.h"
 #include "melody/local_means.h"
 
 namespace tunefelt {
@@ -12,16 +13,20 @@ namespace {
 // A frame's evidence for a melody is `bias` plus the weighted cues, in units of log-odds. Levels
 // enter only as log2 of a ratio to nearby frames, so the gain of the recording has no effect.
 struct VoicingParameters {
-  float bias = -2;
+  float bias = -2.1f;
   // Salience against the strength of the whole mix within mixTimeFrames.
   float prominenceWeight = 0.9f;
   float mixTimeFrames = 200;
+  // That strength is at most this multiple of a shorter mean, so a loud passage does not mask the
+  // quiet one beside it.
+  float maxMixRatio = 1.5f;
+  float shortMixTimeFrames = 20;
   // The score's prominence against its usual value within sectionTimeFrames. It is low where the
   // accompaniment fills a pause of the melody.
   float sectionWeight = 2;
   float sectionTimeFrames = 1500;
   // Amplitude against the next attackTimeFrames. The window shows a note before it starts.
-  float attackWeight = 0.6f;
+  float attackWeight = 0.8f;
   float attackTimeFrames = 10;
   float registerWeight = -3.5f;
   float fluctuationWeight = 4.5f;
@@ -71,25 +76,44 @@ float weighCues(const LinePoint& point, const Surroundings& surroundings) {
          kParameters.exclusiveShareWeight * candidate.exclusiveShare;
 }
 
-std::vector<float> computeEvidence(std::span<const LinePoint> line) {
-  std::vector<WeightedValue> values(line.size());
-  const auto computeMeans = [&](float timeConstantFrames, auto getValue) {
-    for (std::size_t index = 0; index < line.size(); ++index) {
-      values[index] = getValue(index);
-    }
-    return computeLocalMeans(values, timeConstantFrames);
-  };
-  const auto mixStrengths = computeMeans(kParameters.mixTimeFrames, [&](std::size_t index) {
-    return WeightedValue{line[index].totalStrength, 1};
-  });
-  const auto usualProminences = computeMeans(kParameters.sectionTimeFrames, [&](std::size_t index) {
-    const float prominence = line[index].score > 0 ? line[index].score / mixStrengths[index] : 0;
-    return WeightedValue{prominence, prominence};
-  });
-  const auto contourFrameCounts = computeMeans(kParameters.noiseTimeFrames, [&](std::size_t index) {
-    return WeightedValue{line[index].contour.frameCount, line[index].candidate.salience};
-  });
+std::vector<float> computeMixStrengths(std::span<const LinePoint> line) {
+  std::vector<WeightedValue> strengths(line.size());
+  for (std::size_t index = 0; index < line.size(); ++index) {
+    strengths[index] = {.value = line[index].totalStrength, .weight = 1};
+  }
+  std::vector<float> means = computeLocalMeans(strengths, kParameters.mixTimeFrames);
+  const std::vector<float> shortMeans =
+      computeLocalMeans(strengths, kParameters.shortMixTimeFrames);
+  for (std::size_t index = 0; index < line.size(); ++index) {
+    means[index] = std::min(means[index], kParameters.maxMixRatio * shortMeans[index]);
+  }
+  return means;
+}
 
+// Each prominence is its own weight, so the mean describes the melody rather than its pauses.
+std::vector<float> computeUsualProminences(std::span<const LinePoint> line,
+                                           std::span<const float> mixStrengths) {
+  std::vector<WeightedValue> prominences(line.size());
+  for (std::size_t index = 0; index < line.size(); ++index) {
+    const float prominence = line[index].score > 0 ? line[index].score / mixStrengths[index] : 0;
+    prominences[index] = {.value = prominence, .weight = prominence};
+  }
+  return computeLocalMeans(prominences, kParameters.sectionTimeFrames);
+}
+
+std::vector<float> computeMeanContourLengths(std::span<const LinePoint> line) {
+  std::vector<WeightedValue> frameCounts(line.size());
+  for (std::size_t index = 0; index < line.size(); ++index) {
+    frameCounts[index] = {.value = line[index].contour.frameCount,
+                          .weight = line[index].candidate.salience};
+  }
+  return computeLocalMeans(frameCounts, kParameters.noiseTimeFrames);
+}
+
+std::vector<float> computeEvidence(std::span<const LinePoint> line) {
+  const std::vector<float> mixStrengths = computeMixStrengths(line);
+  const std::vector<float> usualProminences = computeUsualProminences(line, mixStrengths);
+  const std::vector<float> contourFrameCounts = computeMeanContourLengths(line);
   std::vector<float> evidence(line.size(), -std::numeric_limits<float>::infinity());
   float upcomingAmplitude = 0;
   for (std::size_t index = line.size(); index-- > 0;) {
@@ -111,21 +135,9 @@ std::vector<float> computeEvidence(std::span<const LinePoint> line) {
 }  // namespace
 
 // 1. Compare each frame with its surroundings and sum its weighted cues.
-// 2. Find the voiced intervals with the most evidence, less switchCost for each start and end. This
-//    is the Viterbi algorithm; with two states it needs only the lead of voiced over unvoiced.
+// 2. Find the intervals with the most evidence.
 std::vector<bool> detectVoicing(std::span<const LinePoint> line) {
-  const float switchCost = kParameters.switchCost;
-  std::vector<float> margins = computeEvidence(line);
-  for (std::size_t index = 1; index < margins.size(); ++index) {
-    margins[index] += std::clamp(margins[index - 1], -switchCost, switchCost);
-  }
-  std::vector<bool> isVoiced(line.size());
-  float threshold = 0;
-  for (std::size_t index = line.size(); index-- > 0;) {
-    isVoiced[index] = margins[index] > threshold;
-    threshold = isVoiced[index] ? -switchCost : switchCost;
-  }
-  return isVoiced;
+  return segmentByEvidence(computeEvidence(line), kParameters.switchCost);
 }
 
 }  // namespace tunefelt
