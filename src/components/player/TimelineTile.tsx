@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {PixelRatio, StyleSheet} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type DerivedValue,
@@ -36,11 +36,12 @@ export const TimelineTile = memo(function TimelineTileView({
   windowStartMs,
 }: TimelineTileProps): ReactElement {
   const {startMs, durationMs, width, height} = viewport;
-  const scrollStyle = useAnimatedStyle(() => ({
-    transform: [
-      {translateX: ((startMs - windowStartMs.get()) / durationMs) * width},
-    ],
-  }));
+  const pixelRatio = PixelRatio.get();
+  const scrollStyle = useAnimatedStyle(() => {
+    const x = ((startMs - windowStartMs.get()) / durationMs) * width;
+    // An edge between two pixels would show as a seam.
+    return {transform: [{translateX: Math.round(x * pixelRatio) / pixelRatio}]};
+  });
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>
