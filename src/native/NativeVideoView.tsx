@@ -39,6 +39,7 @@ export function NativeVideoView({
   textTrackIndex,
   style,
   onLoad,
+  onPlaybackStart,
   onPosition,
   onSeekComplete,
   onBufferingChange,
@@ -79,6 +80,11 @@ export function NativeVideoView({
       ignoreSilentSwitch="ignore"
       preventsDisplaySleepDuringVideoPlayback={false}
       onLoad={data => onLoad(convertLoadData(data))}
+      onPlaybackStateChanged={({isPlaying}) => {
+        if (isPlaying) {
+          onPlaybackStart();
+        }
+      }}
       onProgress={({currentTime, capturedAtMs}) =>
         onPosition({positionMs: currentTime * 1000, capturedAtMs})
       }

@@ -64,3 +64,14 @@ it('reports the loss of audio focus, but not its return', async () => {
   videoProps.onAudioFocusChanged({hasAudioFocus: false});
   expect(onInterruption).toHaveBeenCalledTimes(1);
 });
+
+it('reports the start of playback, but not a pause', async () => {
+  const onPlaybackStart = jest.fn();
+  const videoProps = await renderVideoView({onPlaybackStart});
+
+  videoProps.onPlaybackStateChanged({isPlaying: false});
+  expect(onPlaybackStart).not.toHaveBeenCalled();
+
+  videoProps.onPlaybackStateChanged({isPlaying: true});
+  expect(onPlaybackStart).toHaveBeenCalledTimes(1);
+});
