@@ -49,7 +49,8 @@ function createAppState(
 function createBackButton(): PlatformServices['subscribeToBackButton'] {
   const listeners = new Set<() => void>();
   window.addEventListener('keyup', ({key}) => {
-    if (key === 'Escape') {
+    // An open modal consumes the key, as it consumes the back button.
+    if (key === 'Escape' && !document.querySelector('[aria-modal]')) {
       [...listeners].at(-1)?.();
     }
   });

@@ -27,12 +27,12 @@ export function ArtworkBackdrop({uri}: {uri?: string}): ReactElement {
 
 const styles = StyleSheet.create({
   backdrop: {overflow: 'hidden'},
-  // The centre of the image tints the top of the screen; its blurred edges are out of view.
+  // The centre of the image is behind the artwork, and its blurred edges are out of view.
   image: {
     position: 'absolute',
-    top: '-40%',
-    bottom: '40%',
-    left: '-40%',
-    right: '-40%',
+    top: '-16%',
+    bottom: '28%',
+    left: '-30%',
+    right: '-30%',
   },
 });
