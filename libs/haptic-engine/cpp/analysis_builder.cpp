@@ -15,12 +15,14 @@ namespace tunefelt {
 
 HapticAnalysis buildAnalysis(const Measurements& measurements, std::int32_t durationMs) {
   const IntensityScale scale(measurements.wideband.power);
-  const std::vector<SoundClass> classes = classifyFrames(measurements, scale.getReferenceLevel());
+  const Rhythm rhythm = trackBeats(measurements);
+  const std::vector<SoundClass> classes =
+      classifyFrames(measurements, rhythm.pulseClarity, scale.getReferenceLevel());
 
   HapticAnalysis analysis;
   analysis.durationMs = durationMs;
-  analysis.transients = markBeats(detectTransients(measurements, classes, scale),
-                                  trackBeats(measurements), measurements, classes, scale);
+  analysis.transients = markBeats(detectTransients(measurements, classes, scale), rhythm,
+                                  measurements, classes, scale);
   analysis.bassCurve = buildBassCurve(measurements, classes, scale);
   analysis.mainCurve = buildMainCurve(measurements.melody, classes, scale);
   analysis.loudnessOverview = buildLoudnessOverview(measurements.wideband.power);

@@ -1,5 +1,6 @@
 #pragma once
 
+#include <cstddef>
 #include <cstdint>
 
 namespace tunefelt {
@@ -16,5 +17,9 @@ inline constexpr int kBassSampleRateHz = 1000;
 inline constexpr int kFrameRateHz = 100;
 inline constexpr int kFrameDurationMs = 1000 / kFrameRateHz;
 inline constexpr int kSamplesPerFrame = kAnalysisSampleRateHz / kFrameRateHz;
+
+constexpr int getFrameTimeMs(std::size_t frame) {
+  return static_cast<int>(frame) * kFrameDurationMs;
+}
 
 }  // namespace tunefelt

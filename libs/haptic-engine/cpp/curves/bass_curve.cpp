@@ -31,7 +31,7 @@ float computeVoiceGain(float bassPower, float totalPower) {
 
 }  // namespace
 
-// 1. Where a voice dominates, attenuate its fundamental, which the main curve already conveys.
+// 1. In speech, attenuate the voice's fundamental, which the main curve already conveys.
 // 2. Map the amplitude to intensity.
 std::vector<float> buildBassCurve(const Measurements& measurements,
                                   std::span<const SoundClass> classes,
@@ -46,9 +46,9 @@ std::vector<float> buildBassCurve(const Measurements& measurements,
   std::vector<float> curve(amplitude.size());
   for (std::size_t frame = 0; frame < curve.size(); ++frame) {
     if (classes[frame] != SoundClass::background) {
-      const float gain = classes[frame] == SoundClass::music
-                             ? 1
-                             : computeVoiceGain(bassPower[frame], totalPower[frame]);
+      const float gain = classes[frame] == SoundClass::speech
+                             ? computeVoiceGain(bassPower[frame], totalPower[frame])
+                             : 1;
       curve[frame] = scale.computeIntensity(gain * amplitude[frame], kParameters.gateRatio);
     }
   }

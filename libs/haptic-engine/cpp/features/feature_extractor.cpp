@@ -1,14 +1,37 @@
 #include "features/feature_extractor.h"
 
 #include <algorithm>
+#include <array>
 #include <utility>
 
 #include "analysis_rates.h"
+#include "dsp/simd.h"
 
 namespace tunefelt {
 namespace {
 
 constexpr std::size_t kMaxWindowSize = NarrowbandExtractor::kWindowSize;
+
+struct MaskingParameters {
+  // -62 dB.
+  float floorToPeakRatio = 6e-7f;
+  // 3 dB per second.
+  float decayPerFrame = 0.993f;
+  float minFloor = 1e-14f;
+  // The floor rises this many samples before a sound enters the window, which hides the pre-echo
+  // of lossy codecs.
+  std::size_t lookaheadSize = 4 * kSamplesPerFrame;
+};
+constexpr MaskingParameters kMasking;
+
+float computeMeanSquare(std::span<const float> samples) {
+  Float4 sum{};
+  for (std::size_t index = 0; index < samples.size(); index += kLaneCount) {
+    const Float4 lanes = loadFloat4(&samples[index]);
+    sum += lanes * lanes;
+  }
+  return sumLanes(sum) / static_cast<float>(samples.size());
+}
 
 std::span<const float> getCentralSamples(std::span<const float> window, std::size_t count) {
   return window.subspan((window.size() - count) / 2, count);
@@ -24,9 +47,9 @@ void FeatureExtractor::appendSamples(std::span<const float> samples) {
 }
 
 FrameFeatures FeatureExtractor::finishExtraction() {
+  appendSamples(std::array<float, kMasking.lookaheadSize>{});
   const auto completeFrameCount = std::ssize(features_.wideband.power);
-  pendingSamples_.resize(pendingSamples_.size() + kMaxWindowSize / 2 - 1);
-  extractPendingFrames();
+  appendSamples(std::array<float, kMaxWindowSize / 2 - 1>{});
   // A sound that the end of the stream cuts off spreads over the spectrum, but is no onset.
   for (FrameSeries* flux : {&features_.wideband.percussiveFlux, &features_.narrowband.noteFlux}) {
     std::fill(flux->begin() + completeFrameCount, flux->end(), 0.0f);
@@ -36,11 +59,18 @@ FrameFeatures FeatureExtractor::finishExtraction() {
 
 void FeatureExtractor::extractPendingFrames() {
   std::span<const float> remaining = pendingSamples_;
-  for (; remaining.size() >= kMaxWindowSize; remaining = remaining.subspan(kSamplesPerFrame)) {
+  const std::size_t requiredSize = kMaxWindowSize + kMasking.lookaheadSize;
+  for (; remaining.size() >= requiredSize; remaining = remaining.subspan(kSamplesPerFrame)) {
+    const std::size_t newestCount =
+        features_.wideband.power.empty() ? requiredSize : kSamplesPerFrame;
+    const float newestPower = computeMeanSquare(remaining.first(requiredSize).last(newestCount));
+    maskingFloor_ = std::max({newestPower * kMasking.floorToPeakRatio,
+                              maskingFloor_ * kMasking.decayPerFrame, kMasking.minFloor});
+
     const auto window = remaining.first(kMaxWindowSize);
-    narrowbandExtractor_.extractFrame(window, features_.narrowband);
+    narrowbandExtractor_.extractFrame(window, maskingFloor_, features_.narrowband);
     widebandExtractor_.extractFrame(getCentralSamples(window, WidebandExtractor::kWindowSize),
-                                    features_.wideband);
+                                    maskingFloor_, features_.wideband);
     attackExtractor_.extractFrame(getCentralSamples(window, AttackExtractor::kWindowSize),
                                   features_.attack);
   }

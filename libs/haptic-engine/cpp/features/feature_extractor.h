@@ -25,6 +25,7 @@ class FeatureExtractor {
 
   // Starts with the longest window of the next frame.
   std::vector<float> pendingSamples_;
+  float maskingFloor_ = 0;
   WidebandExtractor widebandExtractor_;
   NarrowbandExtractor narrowbandExtractor_;
   AttackExtractor attackExtractor_;

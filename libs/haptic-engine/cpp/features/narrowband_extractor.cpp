@@ -6,6 +6,7 @@
 #include <numeric>
 
 #include "dsp/simd.h"
+#include "features/log_rise.h"
 
 namespace tunefelt {
 namespace {
@@ -49,26 +50,23 @@ NarrowbandExtractor::NarrowbandExtractor() : bandEdges_{kParameters.firstBin} {
 // 1. Compare each bin's magnitude with its value 40 ms earlier. The increases describe the frame
 //    halfway between the two.
 // 2. Compute the note flux and the contrast.
-void NarrowbandExtractor::extractFrame(std::span<const float> samples,
+void NarrowbandExtractor::extractFrame(std::span<const float> samples, float maskingFloor,
                                        NarrowbandFeatures& features) {
   const std::span<const float> bins = spectrum_.computeBins(samples);
   const std::span<float> magnitudes = magnitudeHistory_[frameIndex_ % kHistorySize];
-  Float4 powerSum{};
   Float4 magnitudeSum{};
   Float4 increaseSum{};
   Float4 squaredIncreaseSum{};
   for (std::size_t bin = 0; bin < kBinCount; bin += kLaneCount) {
-    const Float4 power = loadFloat4(&bins[bin]);
-    const Float4 magnitude = computeSquareRoots(power);
+    const Float4 magnitude = computeSquareRoots(loadFloat4(&bins[bin]));
     const Float4 increase = getLaneMaxima(magnitude - loadFloat4(&magnitudes[bin]), Float4{});
     storeFloat4(&magnitudes[bin], magnitude);
-    powerSum += power;
     magnitudeSum += magnitude;
     increaseSum += increase;
     squaredIncreaseSum += increase * increase;
   }
 
-  features.noteFlux.push_back(computeNoteFlux(bins, maskingFloor_.updateFloor(sumLanes(powerSum))));
+  features.noteFlux.push_back(computeNoteFlux(bins, maskingFloor));
   features.magnitude.push_back(sumLanes(magnitudeSum));
   features.contrast.push_back(computeContrast(magnitudes.subspan(kParameters.firstContrastBin)));
   features.magnitudeFlux.push_back(0);

@@ -17,7 +17,8 @@ class NarrowbandExtractor {
   NarrowbandExtractor();
 
   // Appends the features of the next frame, whose window is `samples`.
-  void extractFrame(std::span<const float> samples, NarrowbandFeatures& features);
+  void extractFrame(std::span<const float> samples, float maskingFloor,
+                    NarrowbandFeatures& features);
 
  private:
   // 0 to 4 kHz.
@@ -27,7 +28,6 @@ class NarrowbandExtractor {
   float computeNoteFlux(std::span<const float> bins, float maskingFloor);
 
   PowerSpectrum spectrum_{kWindowSize, kBinCount};
-  MaskingFloor maskingFloor_;
   // Band n covers the bins from bandEdges_[n] up to bandEdges_[n + 1].
   std::vector<std::size_t> bandEdges_;
   // Ring buffers, indexed by frame index modulo kHistorySize.

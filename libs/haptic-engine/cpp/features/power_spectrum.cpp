@@ -1,24 +1,11 @@
 #include "features/power_spectrum.h"
 
-#include <algorithm>
 #include <cmath>
 #include <numbers>
 
 #include "dsp/simd.h"
 
 namespace tunefelt {
-namespace {
-
-struct MaskingParameters {
-  // -62 dB.
-  float floorToPeakRatio = 6e-7f;
-  // 3 dB per second.
-  float decayPerFrame = 0.993f;
-  float minFloor = 1e-14f;
-};
-constexpr MaskingParameters kMasking;
-
-}  // namespace
 
 PowerSpectrum::PowerSpectrum(std::size_t windowSize, std::size_t binCount)
     : fft_(windowSize), window_(windowSize), bins_(binCount) {
@@ -40,12 +27,6 @@ std::span<const float> PowerSpectrum::computeBins(std::span<const float> samples
   fft_.transformForward();
   fft_.computePowerSpectrum(bins_);
   return bins_;
-}
-
-float MaskingFloor::updateFloor(float framePower) {
-  floor_ = std::max(
-      {framePower * kMasking.floorToPeakRatio, floor_ * kMasking.decayPerFrame, kMasking.minFloor});
-  return floor_;
 }
 
 }  // namespace tunefelt

@@ -3,6 +3,7 @@
 #include <cmath>
 
 #include "dsp/simd.h"
+#include "features/log_rise.h"
 
 namespace tunefelt {
 namespace {
@@ -66,12 +67,12 @@ Bands sumBands(std::span<const float> bins) {
 }
 
 // The mean over bands of log2(arithmetic mean / geometric mean) of the band's bins.
-float computeTonality(std::span<const float> bins, const Bands& bands, float floor) {
+float computeTonality(std::span<const float> bins, const Bands& bands, float maskingFloor) {
   const float logProduct = sumOverRange(kParameters.tonalityRange, [&](std::size_t band) {
-    const Float4 inverseMean = float{kBinsPerBand} / (loadFloat4(&bands[band]) + floor);
+    const Float4 inverseMean = float{kBinsPerBand} / (loadFloat4(&bands[band]) + maskingFloor);
     Float4 product = broadcastFloat4(1);
     for (const Float4 binPower : loadBandBins(bins, band)) {
-      product *= (binPower + floor / kBinsPerBand) * inverseMean;
+      product *= (binPower + maskingFloor / kBinsPerBand) * inverseMean;
     }
     return approximateLog2(product);
   });
@@ -96,7 +97,8 @@ WidebandExtractor::WidebandExtractor() {
 // 1. Sum the power spectrum into bands.
 // 2. Take as each band's reference its greater power of 20 and 30 ms earlier.
 // 3. Reduce the bands, and their rise above the reference, to one number per feature.
-void WidebandExtractor::extractFrame(std::span<const float> samples, WidebandFeatures& features) {
+void WidebandExtractor::extractFrame(std::span<const float> samples, float maskingFloor,
+                                     WidebandFeatures& features) {
   const std::span<const float> bins = spectrum_.computeBins(samples);
   const Bands bands = sumBands(bins);
   const auto loadPower = [&](std::size_t band) { return loadFloat4(&bands[band]); };
@@ -105,13 +107,12 @@ void WidebandExtractor::extractFrame(std::span<const float> samples, WidebandFea
   };
 
   const float power = sumOverRange(kParameters.fullRange, loadPower);
-  const float floor = maskingFloor_.updateFloor(power);
   const float percussiveFlux = sumOverRange(kParameters.fullRange, [&](std::size_t band) {
     return loadFloat4(&fluxWeights_[band]) *
-           computeLogRise(loadPower(band), loadReference(band), floor);
+           computeLogRise(loadPower(band), loadReference(band), maskingFloor);
   });
   const float trebleLevelSum = sumOverRange(kParameters.trebleRange, [&](std::size_t band) {
-    return approximateLog2(loadPower(band) + floor);
+    return approximateLog2(loadPower(band) + maskingFloor);
   });
   const float addedTreblePower = sumOverRange(kParameters.addedPowerRange, [&](std::size_t band) {
     return getLaneMaxima(loadPower(band) - loadReference(band), Float4{});
@@ -124,12 +125,12 @@ void WidebandExtractor::extractFrame(std::span<const float> samples, WidebandFea
 
   features.power.push_back(power + kMinPower);
   features.percussiveFlux.push_back(percussiveFlux);
-  features.kickPower.push_back(bands[0] + floor);
+  features.kickPower.push_back(bands[0] + maskingFloor);
   features.trebleLevel.push_back(trebleLevelSum / kParameters.trebleRange.getBandCount());
   features.addedTreblePower.push_back(addedTreblePower);
-  features.tonality.push_back(computeTonality(bins, bands, floor));
+  features.tonality.push_back(computeTonality(bins, bands, maskingFloor));
   features.vowelLoudness.push_back(vowelLoudness);
-  features.sonority.push_back(sonorantPower / (power + floor));
+  features.sonority.push_back(sonorantPower / (power + maskingFloor));
   history_ = {bands, history_[0], history_[1]};
 }
 

@@ -19,11 +19,10 @@ class WidebandExtractor {
   WidebandExtractor();
 
   // Appends the features of the next frame, whose window is `samples`.
-  void extractFrame(std::span<const float> samples, WidebandFeatures& features);
+  void extractFrame(std::span<const float> samples, float maskingFloor, WidebandFeatures& features);
 
  private:
   PowerSpectrum spectrum_{kWindowSize, kWindowSize / 2};
-  MaskingFloor maskingFloor_;
   Bands fluxWeights_{};
   Bands vowelWeights_{};
   // The band powers of the last three frames, newest first.

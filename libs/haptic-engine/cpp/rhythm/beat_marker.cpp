@@ -21,8 +21,10 @@ struct BeatMarkerParameters {
   // only with a strong pulse, since a tap within its note feels like another note.
   float minEnsembleClarity = 0.08f;
   float minSoloClarity = 0.5f;
+  // Above what speech reaches, in case it is taken for singing.
+  float minSingingClarity = 0.25f;
   // A single line has a sparser spectrum than an ensemble.
-  float minSoloContrast = 0.68f;
+  float minSoloContrast = 0.65f;
   OffsetRange contrastRange{-100, 100};
   // An implied beat has this share of the intensity of the sound under it, gated at -30 dB.
   float impliedStrengthRatio = 0.35f;
@@ -30,11 +32,9 @@ struct BeatMarkerParameters {
 };
 constexpr BeatMarkerParameters kParameters;
 
-int getBeatTimeMs(const Beat& beat) { return static_cast<int>(beat.frameIndex) * kFrameDurationMs; }
-
-// Returns the transient that plays `beat`, or nullptr.
-Transient* findPlayingTransient(std::span<Transient> transients, const Beat& beat) {
-  const int timeMs = getBeatTimeMs(beat);
+// Returns the transient that plays the beat at `frame`, or nullptr.
+Transient* findPlayingTransient(std::span<Transient> transients, std::size_t frame) {
+  const int timeMs = getFrameTimeMs(frame);
   const auto first = std::ranges::upper_bound(transients, timeMs - kParameters.snapDistanceMs, {},
                                               &Transient::timeMs);
   const auto last = std::ranges::lower_bound(transients, timeMs + kParameters.snapDistanceMs, {},
@@ -62,9 +62,10 @@ float measureContrast(const FrameFeatures& features, std::size_t frame) {
   return contrastSum / powerSum;
 }
 
-bool hasClearPulse(const FrameFeatures& features, const Beat& beat) {
-  const bool isSolo = measureContrast(features, beat.frameIndex) > kParameters.minSoloContrast;
-  return beat.pulseClarity > (isSolo ? kParameters.minSoloClarity : kParameters.minEnsembleClarity);
+bool hasClearPulse(const FrameFeatures& features, const Rhythm& rhythm, std::size_t frame) {
+  const bool isSolo = measureContrast(features, frame) > kParameters.minSoloContrast;
+  return rhythm.pulseClarity[frame] >
+         (isSolo ? kParameters.minSoloClarity : kParameters.minEnsembleClarity);
 }
 
 }  // namespace
@@ -73,37 +74,42 @@ bool hasClearPulse(const FrameFeatures& features, const Beat& beat) {
 // 2. Skip the beats with too few played neighbours: isolated sounds have no beat.
 // 3. Retype the transient of a played beat. The attack's time is more exact than the grid's.
 // 4. Add a weak transient for an unplayed beat between played ones, where the pulse is clear.
-std::vector<Transient> markBeats(std::vector<Transient> transients, std::span<const Beat> beats,
+std::vector<Transient> markBeats(std::vector<Transient> transients, const Rhythm& rhythm,
                                  const Measurements& measurements,
                                  std::span<const SoundClass> classes, const IntensityScale& scale) {
-  const auto isInMusic = [&](const Beat& beat) {
-    return classes[beat.frameIndex] == SoundClass::music;
+  const auto isInMusic = [&](std::size_t frame) {
+    const SoundClass soundClass = classes[frame];
+    return soundClass == SoundClass::music ||
+           (soundClass == SoundClass::singing &&
+            rhythm.pulseClarity[frame] > kParameters.minSingingClarity);
   };
   std::vector<Transient*> playingTransients;
-  for (const Beat& beat : beats) {
-    playingTransients.push_back(isInMusic(beat) ? findPlayingTransient(transients, beat) : nullptr);
+  for (const std::size_t frame : rhythm.beatFrames) {
+    playingTransients.push_back(isInMusic(frame) ? findPlayingTransient(transients, frame)
+                                                 : nullptr);
   }
 
   std::vector<Transient> impliedBeats;
-  for (std::size_t index = 0; index < beats.size(); ++index) {
-    const Beat& beat = beats[index];
+  for (std::size_t index = 0; index < rhythm.beatFrames.size(); ++index) {
+    const std::size_t frame = rhythm.beatFrames[index];
     const auto earlier = std::span(playingTransients).first(index);
     const auto later = std::span(playingTransients).subspan(index + 1);
     const auto earlierCount =
         countPlayedBeats(earlier.last(std::min(earlier.size(), kParameters.neighbourRadius)));
     const auto laterCount =
         countPlayedBeats(later.first(std::min(later.size(), kParameters.neighbourRadius)));
-    if (!isInMusic(beat) || earlierCount + laterCount < kParameters.minPlayedNeighbourCount) {
+    if (!isInMusic(frame) || earlierCount + laterCount < kParameters.minPlayedNeighbourCount) {
       continue;
     }
     if (playingTransients[index] != nullptr) {
       playingTransients[index]->type = TransientType::beat;
       continue;
     }
-    const float intensity = scale.computeIntensity(
-        std::sqrt(measurements.wideband.power[beat.frameIndex]), kParameters.gateRatio);
-    if (earlierCount > 0 && laterCount > 0 && intensity > 0 && hasClearPulse(measurements, beat)) {
-      impliedBeats.push_back({.timeMs = getBeatTimeMs(beat),
+    const float intensity = scale.computeIntensity(std::sqrt(measurements.wideband.power[frame]),
+                                                   kParameters.gateRatio);
+    if (earlierCount > 0 && laterCount > 0 && intensity > 0 &&
+        hasClearPulse(measurements, rhythm, frame)) {
+      impliedBeats.push_back({.timeMs = getFrameTimeMs(frame),
                               .strength = kParameters.impliedStrengthRatio * intensity,
                               .type = TransientType::beat});
     }

@@ -11,9 +11,9 @@
 
 namespace tunefelt {
 
-// Returns `transients` with the type `beat` on those that fall on one of `beats`, and with a weak
+// Returns `transients` with the type `beat` on those that fall on the beat grid, and with a weak
 // transient added for each beat that the music implies but does not play.
-std::vector<Transient> markBeats(std::vector<Transient> transients, std::span<const Beat> beats,
+std::vector<Transient> markBeats(std::vector<Transient> transients, const Rhythm& rhythm,
                                  const Measurements& measurements,
                                  std::span<const SoundClass> classes, const IntensityScale& scale);
 

@@ -17,13 +17,21 @@ struct BeatParameters {
   std::size_t normalisationRadius = 300;
   // Beside 1 for the magnitude flux. Loud sounds mark the beat, while hi-hats and strums, which the
   // logarithmic fluxes favour, are as often between beats.
-  float percussivePhaseWeight = 0.25f;
+  float percussivePhaseWeight = 0.6f;
   float notePhaseWeight = 0.25f;
+  // Loud sounds that leave less than maxDrumContrast behind, such as a kick or a snare, count
+  // twice.
+  float drumPhaseWeight = 1;
+  float maxDrumContrast = 0.8f;
+  int drumContrastOffset = 4;
+  // An accent that another follows after a third of a beat is a swung upbeat.
+  float upbeatLeadRatio = 0.35f;
+  float upbeatAttenuation = 1;
   // Range of a beat interval, relative to the tempo's period.
   float minIntervalRatio = 0.7f;
   float maxIntervalRatio = 1.4f;
   // Cost of the squared relative deviation of an interval from the period.
-  float tightness = 300;
+  float tightness = 450;
 };
 constexpr BeatParameters kParameters;
 
@@ -45,6 +53,23 @@ FrameSeries extractAccents(std::span<const float> flux) {
     accents[frame] = std::max(flux[frame] - accents[frame], 0.0f);
   }
   return normaliseLocally(std::move(accents));
+}
+
+FrameSeries computeDrumFlux(const NarrowbandFeatures& features) {
+  FrameSeries flux = features.magnitudeFlux;
+  for (std::size_t frame = 0; frame < flux.size(); ++frame) {
+    const float contrast =
+        getValueAtOffset(features.contrast, frame, kParameters.drumContrastOffset);
+    flux[frame] *= std::max(kParameters.maxDrumContrast - contrast, 0.0f);
+  }
+  return flux;
+}
+
+void attenuateUpbeats(std::span<float> scores, std::span<const float> beatPeriod) {
+  for (std::size_t frame = 0; frame < scores.size(); ++frame) {
+    const int lead = static_cast<int>(kParameters.upbeatLeadRatio * beatPeriod[frame]);
+    scores[frame] /= 1 + kParameters.upbeatAttenuation * getValueAtOffset(scores, frame, lead);
+  }
 }
 
 // Dynamic programming (Ellis, 2007): returns the frames that maximise the sum of `scores`, less
@@ -89,9 +114,9 @@ std::vector<std::size_t> findBeatFrames(FrameSeries scores, std::span<const floa
 // 1. Extract accents from the three kinds of spectral flux.
 // 2. Estimate the tempo from their sum.
 // 3. Score each frame by the root of a weighted sum, so that many moderate accents on the beat
-//    outweigh a few strong syncopations.
+//    outweigh a few strong syncopations, and attenuate swung upbeats.
 // 4. Find the beat sequence that fits the scores and the tempo best.
-std::vector<Beat> trackBeats(const FrameFeatures& features) {
+Rhythm trackBeats(const FrameFeatures& features) {
   const std::size_t frameCount = features.wideband.power.size();
   if (frameCount == 0) {
     return {};
@@ -108,18 +133,17 @@ std::vector<Beat> trackBeats(const FrameFeatures& features) {
   addAccents(features.narrowband.magnitudeFlux, 1);
   addAccents(features.wideband.percussiveFlux, kParameters.percussivePhaseWeight);
   addAccents(features.narrowband.noteFlux, kParameters.notePhaseWeight);
+  TempoCurve tempo = estimateTempo(tempoAccents);
 
-  const TempoCurve tempo = estimateTempo(tempoAccents);
+  addAccents(computeDrumFlux(features.narrowband), kParameters.drumPhaseWeight);
   for (float& score : scores) {
     score = std::sqrt(score);
   }
   scores = normaliseLocally(computeMovingMean(computeMovingMean(scores, 1), 1));
-
-  std::vector<Beat> beats;
-  for (const std::size_t frame : findBeatFrames(std::move(scores), tempo.beatPeriod)) {
-    beats.push_back({.frameIndex = frame, .pulseClarity = tempo.pulseClarity[frame]});
-  }
-  return beats;
+  attenuateUpbeats(scores, tempo.beatPeriod);
+  scores = normaliseLocally(std::move(scores));
+  return {.beatFrames = findBeatFrames(std::move(scores), tempo.beatPeriod),
+          .pulseClarity = std::move(tempo.pulseClarity)};
 }
 
 }  // namespace tunefelt

@@ -7,13 +7,13 @@
 
 namespace tunefelt {
 
-struct Beat {
-  std::size_t frameIndex = 0;
+struct Rhythm {
+  // The most probable beat grid. It spans the whole item, whether or not music plays there.
+  std::vector<std::size_t> beatFrames;
   // See TempoCurve::pulseClarity.
-  float pulseClarity = 0;
+  FrameSeries pulseClarity;
 };
 
-// Returns the most probable beat grid. It covers every frame, whether or not music plays there.
-std::vector<Beat> trackBeats(const FrameFeatures& features);
+Rhythm trackBeats(const FrameFeatures& features);
 
 }  // namespace tunefelt

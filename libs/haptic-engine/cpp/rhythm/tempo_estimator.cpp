@@ -17,23 +17,24 @@ namespace {
 struct TempoParameters {
   std::size_t windowSize = 800;
   std::size_t hopSize = 100;
-  // Holds a window and the longest lag, so that the autocorrelation does not wrap around.
-  std::size_t fftSize = 1536;
-  // The candidates span 240 to 45 beats per minute in steps of 1.25%.
-  float minPeriod = 25;
+  // The candidates span 207 to 45 beats per minute in steps of 1.25%.
+  float minPeriod = 29;
   float periodRatio = 1.0125f;
-  // Weights of the autocorrelation at 1 to 4 periods.
-  std::array<float, 4> multipleWeights = {0.28f, 0.28f, 0.16f, 0.28f};
+  // Music repeats after these numbers of beats.
+  std::array<float, 4> dupleMultiples = {1, 2, 4, 8};
+  std::array<float, 4> tripleMultiples = {1, 2, 3, 6};
+  // Triple metre is rarer, and its shorter lags lose less to the window.
+  float tripleWeight = 0.92f;
   // Listeners prefer the metrical level nearest this tempo.
-  float preferredBpm = 125;
-  float preferenceWidthOctaves = 1;
+  float preferredBpm = 120;
+  float preferenceWidthOctaves = 0.7f;
   // Salience that a tempo change costs: per candidate step for a drift, and at most for a jump.
   float stepPenalty = 0.03f;
   float jumpPenalty = 1.5f;
 };
 constexpr TempoParameters kParameters;
 
-constexpr std::size_t kCandidateCount = 135;
+constexpr std::size_t kCandidateCount = 124;
 using CandidateValues = std::array<float, kCandidateCount>;
 
 class Autocorrelator {
@@ -64,25 +65,35 @@ class Autocorrelator {
       spectrum[2 * bin + 1] = 0;
     }
     fft_.transformBackward();
-    return samples;
+    return samples.first(window_.size());
   }
 
  private:
-  RealFft fft_{kParameters.fftSize};
+  // Twice the window, so that the autocorrelation does not wrap around.
+  RealFft fft_{2 * kParameters.windowSize};
   std::array<float, kParameters.windowSize> window_{};
-  std::array<float, kParameters.fftSize / 2> power_{};
+  std::array<float, kParameters.windowSize> power_{};
 };
 
-float computeClarity(std::span<const float> autocorrelation, float period) {
+float averageMultiples(std::span<const float> autocorrelation, float period,
+                       std::span<const float> multiples) {
   float sum = 0;
-  float lag = 0;
-  for (const float weight : kParameters.multipleWeights) {
-    lag += period;
+  for (const float multiple : multiples) {
+    const float lag = multiple * period;
     const auto index = static_cast<std::size_t>(lag);
-    const float slope = autocorrelation[index + 1] - autocorrelation[index];
-    sum += weight * (autocorrelation[index] + slope * (lag - static_cast<float>(index)));
+    if (index + 1 < autocorrelation.size()) {
+      const float slope = autocorrelation[index + 1] - autocorrelation[index];
+      sum += autocorrelation[index] + slope * (lag - static_cast<float>(index));
+    }
   }
-  return sum > 0 && autocorrelation[0] > 0 ? sum / autocorrelation[0] : 0;
+  return sum / static_cast<float>(multiples.size());
+}
+
+float computeClarity(std::span<const float> autocorrelation, float period) {
+  const float duple = averageMultiples(autocorrelation, period, kParameters.dupleMultiples);
+  const float triple = averageMultiples(autocorrelation, period, kParameters.tripleMultiples);
+  const float correlation = std::max({duple, kParameters.tripleWeight * triple, 0.0f});
+  return autocorrelation[0] > 0 ? correlation / autocorrelation[0] : 0;
 }
 
 float computePreference(float period) {
@@ -148,7 +159,7 @@ FrameSeries filterAccents(std::span<const float> accents) {
 }  // namespace
 
 // 1. Autocorrelate 8 s of the accents, once a second.
-// 2. Rate each candidate period by the autocorrelation at its first four multiples.
+// 2. Rate each candidate period by the autocorrelation at the multiples of a duple or triple metre.
 // 3. Find the best path through the candidates, which follows drift and sudden changes.
 // 4. Give each frame the period of its nearest window.
 TempoCurve estimateTempo(std::span<const float> accents) {

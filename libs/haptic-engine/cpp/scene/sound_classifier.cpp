@@ -12,25 +12,35 @@
 namespace tunefelt {
 namespace {
 
+// No voice holds its pitch as exactly as most instruments do, and drums have none.
+struct GlideParameters {
+  // A pitch change in 20 ms counts fully from fullGlideCents, and is a new note from minLeapCents.
+  float fullGlideCents = 15;
+  float minLeapCents = 150;
+  // Higher lines are mostly instruments with vibrato, or sound effects.
+  float maxPitchHz = 600;
+  // Limit on the mean of the glide times the melody's share of the amplitude.
+  float minMeanGlide = 0.25f;
+  float switchCost = 10;
+};
+constexpr GlideParameters kGlide;
+
 // A frame's evidence is `bias` plus its weighted cues, each in [0, 1], in units of log-odds.
 struct VoiceParameters {
-  float bias = -1.5f;
+  float bias = 11.5f;
   // One line holds most of the power.
-  float melodyShareWeight = 14;
-  // The pitch of that line keeps moving, by up to maxGlideCents in 20 ms.
-  float glideWeight = 10;
-  float maxGlideCents = 30;
-  // No voice holds its pitch within fixedPitchCents, as most instruments do.
-  float fixedPitchWeight = -5;
-  float fixedPitchCents = 5;
-  // A greater change is a new note, not a glide.
-  float minLeapCents = 150;
+  float melodyShareWeight = 12;
   // Consonants and pauses make the loudness dip within dipRadius frames.
-  float dipWeight = 10;
-  std::size_t dipRadius = 25;
-  // Accompaniment has more bass than a voice, and solo instruments have sharper partials.
-  float kickShareWeight = -8.5f;
-  float contrastWeight = -21;
+  float dipWeight = 12;
+  std::size_t dipRadius = 60;
+  // Accompaniment adds bass and a pulse.
+  float kickShareWeight = -4;
+  float clarityWeight = -18;
+  float minClarity = 0.1f;
+  float maxClarity = 0.3f;
+  // A solo instrument has sharper partials.
+  float contrastWeight = -35;
+  float minContrast = 0.6f;
   float switchCost = 200;
 };
 constexpr VoiceParameters kVoice;
@@ -54,30 +64,36 @@ float computeFrameWeight(const Measurements& measurements, std::size_t frame) {
   return ratio * ratio;
 }
 
-float weighPitchCues(const Measurements& measurements, std::size_t frame) {
-  const float share = measurements.getMelodyShare(frame);
-  const float previousCents = getValueAtOffset(measurements.pitchCents, frame, -1);
-  const float changeCents =
-      std::abs(getValueAtOffset(measurements.pitchCents, frame, 1) - previousCents);
-  if (previousCents == 0 || changeCents >= kVoice.minLeapCents) {
-    return kVoice.melodyShareWeight * share;
+std::vector<bool> detectGlidingLine(const Measurements& measurements) {
+  FrameSeries evidence(measurements.getFrameCount());
+  for (std::size_t frame = 0; frame < evidence.size(); ++frame) {
+    const float changeCents = std::abs(getValueAtOffset(measurements.pitchCents, frame, 1) -
+                                       getValueAtOffset(measurements.pitchCents, frame, -1));
+    const bool isVocalChange =
+        changeCents < kGlide.minLeapCents && measurements.melody[frame].pitchHz < kGlide.maxPitchHz;
+    const float glide = isVocalChange ? std::min(changeCents / kGlide.fullGlideCents, 1.0f) : 0;
+    evidence[frame] =
+        (glide * std::sqrt(measurements.getMelodyShare(frame)) - kGlide.minMeanGlide) *
+        computeFrameWeight(measurements, frame);
   }
-  return kVoice.melodyShareWeight * share +
-         kVoice.glideWeight * share * std::min(changeCents / kVoice.maxGlideCents, 1.0f) +
-         kVoice.fixedPitchWeight * std::max(1 - changeCents / kVoice.fixedPitchCents, 0.0f);
+  return segmentByEvidence(std::move(evidence), kGlide.switchCost);
 }
 
-std::vector<bool> detectVoice(const Measurements& measurements) {
+std::vector<bool> detectVoiceTexture(const Measurements& measurements,
+                                     std::span<const float> pulseClarity) {
   const WidebandFeatures& wideband = measurements.wideband;
   const FrameSeries minLoudness = computeMovingMinimum(wideband.vowelLoudness, kVoice.dipRadius);
   const FrameSeries maxLoudness = computeMovingMaximum(wideband.vowelLoudness, kVoice.dipRadius);
   FrameSeries evidence(measurements.getFrameCount());
   for (std::size_t frame = 0; frame < evidence.size(); ++frame) {
     const float kickShare = std::min(wideband.kickPower[frame] / wideband.power[frame], 1.0f);
-    const float logOdds = kVoice.bias + weighPitchCues(measurements, frame) +
+    const float clarity = std::clamp(pulseClarity[frame], kVoice.minClarity, kVoice.maxClarity);
+    const float contrast = std::max(measurements.narrowband.contrast[frame], kVoice.minContrast);
+    const float logOdds = kVoice.bias +
+                          kVoice.melodyShareWeight * measurements.getMelodyShare(frame) +
                           kVoice.dipWeight * (1 - minLoudness[frame] / maxLoudness[frame]) +
                           kVoice.kickShareWeight * std::sqrt(kickShare) +
-                          kVoice.contrastWeight * measurements.narrowband.contrast[frame];
+                          kVoice.clarityWeight * clarity + kVoice.contrastWeight * contrast;
     evidence[frame] = logOdds * computeFrameWeight(measurements, frame);
   }
   return segmentByEvidence(std::move(evidence), kVoice.switchCost);
@@ -109,11 +125,15 @@ std::vector<bool> detectSinging(const Measurements& measurements,
 
 }  // namespace
 
-// 1. Find the passages in which a voice dominates.
+// 1. Find the passages in which a voice dominates: those with a gliding line and a voice's texture.
 // 2. Split those into singing and speech.
 // 3. Let background noise override both.
-std::vector<SoundClass> classifyFrames(const Measurements& measurements, float referenceLevel) {
-  const std::vector<bool> isVoice = detectVoice(measurements);
+std::vector<SoundClass> classifyFrames(const Measurements& measurements,
+                                       std::span<const float> pulseClarity, float referenceLevel) {
+  std::vector<bool> isVoice = detectGlidingLine(measurements);
+  const std::vector<bool> hasVoiceTexture = detectVoiceTexture(measurements, pulseClarity);
+  std::transform(isVoice.begin(), isVoice.end(), hasVoiceTexture.begin(), isVoice.begin(),
+                 std::logical_and());
   const std::vector<bool> isSinging = detectSinging(measurements, isVoice);
   const std::vector<bool> isBackground = detectBackgroundNoise(measurements, referenceLevel);
   std::vector<SoundClass> classes(measurements.getFrameCount(), SoundClass::music);

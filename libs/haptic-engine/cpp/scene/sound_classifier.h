@@ -1,5 +1,6 @@
 #pragma once
 
+#include <span>
 #include <vector>
 
 #include "features/measurements.h"
@@ -7,7 +8,9 @@
 
 namespace tunefelt {
 
-// Returns the class of each frame. referenceLevel is IntensityScale's.
-std::vector<SoundClass> classifyFrames(const Measurements& measurements, float referenceLevel);
+// Returns the class of each frame. pulseClarity is Rhythm's, and referenceLevel is
+// IntensityScale's.
+std::vector<SoundClass> classifyFrames(const Measurements& measurements,
+                                       std::span<const float> pulseClarity, float referenceLevel);
 
 }  // namespace tunefelt

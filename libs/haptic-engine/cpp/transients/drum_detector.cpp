@@ -12,10 +12,10 @@ namespace {
 // of power.
 struct DrumParameters {
   // A candidate exceeds the mean flux around it by this factor.
-  float minFluxRatio = 1.1f;
+  float minFluxRatio = 1.3f;
   OffsetRange baselineRange{-10, 10};
   std::size_t candidateRadius = 3;
-  float bias = 5.6f;
+  float bias = 5.75f;
   float fluxWeight = 2.6f;
   float fluxOffset = 0.1f;
   // A stronger attack nearby masks the candidate, or causes it.
@@ -30,20 +30,36 @@ struct DrumParameters {
   float maxDecay = 3;
   // A strum or a note leaves partials behind.
   float tonalityWeight = -0.85f;
-  float contrastWeight = -5;
+  float contrastWeight = -5.6f;
   OffsetRange sustainRange{1, 6};
   // Of two hits within this many frames, the weaker is dropped.
   std::size_t suppressionRadius = 4;
+  // A note that stops abruptly spreads over the spectrum too, but its power falls by more than
+  // 8 dB from releaseRadius frames before to as many after.
+  int releaseRadius = 2;
+  float maxReleasePowerRatio = 0.16f;
+  // An impact is within 3 dB of the loudest sound nearby, unlike a consonant.
+  float minImpactToPeakRatio = 0.5f;
 };
 constexpr DrumParameters kParameters;
+
+bool isRelease(const FrameSeries& power, std::size_t frame) {
+  return getValueAtOffset(power, frame, kParameters.releaseRadius) <
+         kParameters.maxReleasePowerRatio *
+             getValueAtOffset(power, frame, -kParameters.releaseRadius);
+}
+
+float computeAttackToPeakRatio(const Measurements& measurements, std::size_t frame) {
+  return getMaximumAround(measurements.wideband.power, frame, kParameters.attackRange) /
+         measurements.peakPower[frame];
+}
 
 float weighCues(const Measurements& measurements, std::size_t frame) {
   const WidebandFeatures& wideband = measurements.wideband;
   const float flux = std::log2(wideband.percussiveFlux[frame] + kParameters.fluxOffset);
   const float masking =
       std::sqrt(getMaximumAround(wideband.percussiveFlux, frame, kParameters.maskingRange));
-  const float level = std::log2(getMaximumAround(wideband.power, frame, kParameters.attackRange) /
-                                measurements.peakPower[frame]);
+  const float level = std::log2(computeAttackToPeakRatio(measurements, frame));
   const float decay = getMaximumAround(wideband.trebleLevel, frame, kParameters.attackRange) -
                       getValueAtOffset(wideband.trebleLevel, frame, kParameters.decayOffset);
   const float tonality = getMeanAround(wideband.tonality, frame, kParameters.sustainRange);
@@ -57,19 +73,28 @@ float weighCues(const Measurements& measurements, std::size_t frame) {
 
 }  // namespace
 
-// 1. Take the peaks of the percussive flux as candidates.
+// 1. Take the peaks of the percussive flux as candidates, except for the releases of notes.
 // 2. Weigh each candidate's cues.
 // 3. Keep those with positive evidence that no stronger neighbour suppresses.
 std::vector<std::size_t> detectDrumHits(const Measurements& measurements) {
   const FrameSeries& flux = measurements.wideband.percussiveFlux;
   FrameSeries evidence(flux.size());
   for (const std::size_t frame : findPeaks(flux, kParameters.candidateRadius)) {
-    if (flux[frame] >
-        kParameters.minFluxRatio * getMeanAround(flux, frame, kParameters.baselineRange)) {
+    const float baseline = getMeanAround(flux, frame, kParameters.baselineRange);
+    if (flux[frame] > kParameters.minFluxRatio * baseline &&
+        !isRelease(measurements.wideband.power, frame)) {
       evidence[frame] = weighCues(measurements, frame);
     }
   }
   return findPeaks(evidence, kParameters.suppressionRadius);
+}
+
+std::vector<std::size_t> detectImpacts(const Measurements& measurements) {
+  std::vector<std::size_t> hits = detectDrumHits(measurements);
+  std::erase_if(hits, [&](std::size_t frame) {
+    return computeAttackToPeakRatio(measurements, frame) < kParameters.minImpactToPeakRatio;
+  });
+  return hits;
 }
 
 }  // namespace tunefelt

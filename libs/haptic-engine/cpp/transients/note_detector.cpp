@@ -17,14 +17,20 @@ struct NoteParameters {
   OffsetRange precedingRange{-5, -1};
   float minSustainToPeakRatio = 0.005f;
   float minSustainToPrecedingRatio = 0.063f;
+  // Finger noise and codec noise raise the flux in faint bands, but add almost no power.
+  OffsetRange attackRange{0, 5};
+  float minAddedToSustainRatio = 0.02f;
 };
 constexpr NoteParameters kParameters;
 
-bool isSustained(const Measurements& measurements, std::size_t frame) {
+bool startsSustainedSound(const Measurements& measurements, std::size_t frame) {
   const FrameSeries& power = measurements.wideband.power;
   const float sustainPower = getMeanAround(power, frame, kParameters.sustainRange);
   const float precedingPower = getMeanAround(power, frame, kParameters.precedingRange);
-  return sustainPower > kParameters.minSustainToPeakRatio * measurements.peakPower[frame] &&
+  const float addedPower =
+      getMaximumAround(measurements.narrowband.addedPower, frame, kParameters.attackRange);
+  return addedPower > kParameters.minAddedToSustainRatio * sustainPower &&
+         sustainPower > kParameters.minSustainToPeakRatio * measurements.peakPower[frame] &&
          sustainPower > kParameters.minSustainToPrecedingRatio * precedingPower;
 }
 
@@ -37,7 +43,7 @@ std::vector<std::size_t> detectNoteOnsets(const Measurements& measurements) {
   std::vector<std::size_t> onsets;
   for (const std::size_t frame : findPeaks(flux, kParameters.peakRadius)) {
     const float excessFlux = flux[frame] - getMeanAround(flux, frame, kParameters.baselineRange);
-    if (excessFlux > kParameters.minExcessFlux && isSustained(measurements, frame)) {
+    if (excessFlux > kParameters.minExcessFlux && startsSustainedSound(measurements, frame)) {
       onsets.push_back(frame);
     }
   }

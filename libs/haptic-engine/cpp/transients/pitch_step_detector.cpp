@@ -11,7 +11,7 @@ namespace {
 struct PitchStepParameters {
   // In frames. A window holds about one vibrato cycle, whose mean is the note's pitch.
   std::size_t windowSize = 16;
-  int minVoicedCount = 11;
+  int minVoicedCount = 13;
   // The frames between the windows hold the glide from one note to the next.
   std::size_t gapRadius = 2;
   float minStepCents = 70;
@@ -19,7 +19,7 @@ struct PitchStepParameters {
   float octaveToleranceCents = 60;
   // The step exceeds the windows' summed standard deviations, plus this offset, by minScore.
   float deviationOffsetCents = 30;
-  float minScore = 1.4f;
+  float minScore = 1.2f;
   std::size_t peakRadius = 8;
   // The new note is at most 20 dB below the loudest sound nearby.
   int sustainOffset = 8;

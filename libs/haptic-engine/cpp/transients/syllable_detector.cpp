@@ -11,7 +11,7 @@ struct SyllableParameters {
   OffsetRange riseRange{-4, 1};
   float minSpokenRise = 0.022f;
   // A held vowel swells and changes its colour without starting a syllable.
-  float minSungRise = 0.13f;
+  float minSungRise = 0.17f;
   std::size_t candidateRadius = 3;
   // This many frames after the rise, the sound is loud and sonorous enough for a vowel.
   int vowelOffset = 2;

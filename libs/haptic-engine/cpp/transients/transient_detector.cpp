@@ -20,71 +20,66 @@ struct TransientSource {
   TransientType type;
   // An event this close to one of an earlier source is the same event.
   int minIntervalMs;
-  // How much later than the event the detector responds.
+  // How much later than an event without a sharp attack the detector responds.
   int latencyMs = 0;
 };
 
+// Detectors disagree by up to this much on the time of one attack.
+constexpr int kAttackSpreadMs = 60;
+// A note or a syllable reaches its pitch and loudness within this time.
+constexpr int kSettlingTimeMs = 110;
+// A bowed or blown note changes the spectrum fastest this long after it starts.
+constexpr int kSoftAttackMs = 20;
+// An instrument's previous note rings on, so a new pitch dominates only after this time.
+constexpr int kNoteOverlapMs = 40;
+
 // In order of priority.
-constexpr std::array kSources = {
-    TransientSource{.detectFrames = detectDrumHits,
-                    .soundClass = SoundClass::music,
-                    .type = TransientType::drum,
-                    .minIntervalMs = kMinTransientIntervalMs},
-    TransientSource{.detectFrames = detectSpokenSyllables,
-                    .soundClass = SoundClass::speech,
-                    .type = TransientType::syllable,
-                    .minIntervalMs = 50},
-    TransientSource{.detectFrames = detectSungSyllables,
-                    .soundClass = SoundClass::singing,
-                    .type = TransientType::syllable,
-                    .minIntervalMs = 50},
-    TransientSource{.detectFrames = detectNoteOnsets,
-                    .soundClass = SoundClass::music,
-                    .type = TransientType::onset,
-                    .minIntervalMs = 60},
-    TransientSource{.detectFrames = detectPitchSteps,
-                    .soundClass = SoundClass::singing,
-                    .type = TransientType::onset,
-                    .minIntervalMs = 110},
-    // An instrument's previous note rings on, so the new pitch dominates only after a while.
-    TransientSource{.detectFrames = detectPitchSteps,
-                    .soundClass = SoundClass::music,
-                    .type = TransientType::onset,
-                    .minIntervalMs = 110,
-                    .latencyMs = 40},
-};
+constexpr auto kSources = std::to_array<TransientSource>({
+    {detectDrumHits, SoundClass::music, TransientType::drum, kMinTransientIntervalMs},
+    {detectSpokenSyllables, SoundClass::speech, TransientType::syllable, kAttackSpreadMs},
+    {detectSungSyllables, SoundClass::singing, TransientType::syllable, kAttackSpreadMs},
+    {detectNoteOnsets, SoundClass::music, TransientType::onset, kAttackSpreadMs, kSoftAttackMs},
+    {detectImpacts, SoundClass::speech, TransientType::drum, kSettlingTimeMs},
+    {detectImpacts, SoundClass::singing, TransientType::drum, kSettlingTimeMs},
+    {detectPitchSteps, SoundClass::singing, TransientType::onset, kSettlingTimeMs},
+    {detectPitchSteps, SoundClass::music, TransientType::onset, kSettlingTimeMs, kNoteOverlapMs},
+});
 
 struct AttackParameters {
-  // The frames around a detection that are searched for its attack.
-  OffsetRange searchRange{-1, 2};
-  // Noise reaches a ratio of 2 about once in ten seconds.
-  float minPowerRatio = 2;
+  // A window shows an attack early, so the frame after a detection is searched too.
+  std::size_t searchFrameCount = 2;
+  OffsetRange addedPowerRange{0, 2};
+  // Noise stays below this ratio.
+  float minPowerRatio = 2.5f;
+  // A sound that is struck or plucked exceeds this one.
+  float sharpPowerRatio = 6;
   // -40 dB from the reference level.
   float gateRatio = 0.01f;
+  // No motor renders a weaker tap.
+  float minStrength = 0.05f;
 };
 constexpr AttackParameters kAttack;
 
 // Returns the time of the steepest attack near `frame`, or the frame's time if there is none.
-int locateAttackMs(const AttackFeatures& attack, std::size_t frame) {
-  const int centre = static_cast<int>(frame);
-  const int last =
-      std::min(centre + kAttack.searchRange.last, static_cast<int>(attack.offsetMs.size()) - 1);
-  int timeMs = centre * kFrameDurationMs;
+// Unless the attack is sharp, the sound started latencyMs before that.
+int estimateOnsetTimeMs(const AttackFeatures& attack, std::size_t frame, int latencyMs) {
+  const std::size_t endFrame = std::min(frame + kAttack.searchFrameCount, attack.offsetMs.size());
+  int timeMs = getFrameTimeMs(frame);
   float greatestRatio = kAttack.minPowerRatio;
-  for (int index = std::max(centre + kAttack.searchRange.first, 0); index <= last; ++index) {
-    if (attack.powerRatio[index] > greatestRatio) {
-      greatestRatio = attack.powerRatio[index];
-      timeMs = index * kFrameDurationMs + attack.offsetMs[index];
+  for (; frame < endFrame; ++frame) {
+    if (attack.powerRatio[frame] > greatestRatio) {
+      greatestRatio = attack.powerRatio[frame];
+      timeMs = getFrameTimeMs(frame) + attack.offsetMs[frame];
     }
   }
-  return timeMs;
+  return greatestRatio > kAttack.sharpPowerRatio ? timeMs : timeMs - latencyMs;
 }
 
 // The RMS amplitude of the sound that starts near `frame`, without the sounds that continue.
 float measureAddedAmplitude(const FrameFeatures& features, std::size_t frame) {
   return std::sqrt(
-      getMaximumAround(features.narrowband.addedPower, frame, kAttack.searchRange) +
-      getMaximumAround(features.wideband.addedTreblePower, frame, kAttack.searchRange));
+      getMaximumAround(features.narrowband.addedPower, frame, kAttack.addedPowerRange) +
+      getMaximumAround(features.wideband.addedTreblePower, frame, kAttack.addedPowerRange));
 }
 
 }  // namespace
@@ -96,7 +91,7 @@ float measureAddedAmplitude(const FrameFeatures& features, std::size_t frame) {
 std::vector<Transient> detectTransients(const Measurements& measurements,
                                         std::span<const SoundClass> classes,
                                         const IntensityScale& scale) {
-  const int lastFrameTimeMs = (static_cast<int>(classes.size()) - 1) * kFrameDurationMs;
+  const int lastFrameTimeMs = getFrameTimeMs(classes.size()) - kFrameDurationMs;
   std::vector<Transient> transients;
   for (const TransientSource& source : kSources) {
     if (std::ranges::find(classes, source.soundClass) == classes.end()) {
@@ -106,8 +101,8 @@ std::vector<Transient> detectTransients(const Measurements& measurements,
     for (const std::size_t frame : source.detectFrames(measurements)) {
       const float strength =
           scale.computeIntensity(measureAddedAmplitude(measurements, frame), kAttack.gateRatio);
-      if (classes[frame] == source.soundClass && strength > 0) {
-        const int timeMs = locateAttackMs(measurements.attack, frame) - source.latencyMs;
+      if (classes[frame] == source.soundClass && strength >= kAttack.minStrength) {
+        const int timeMs = estimateOnsetTimeMs(measurements.attack, frame, source.latencyMs);
         additions.push_back({.timeMs = std::clamp(timeMs, 0, lastFrameTimeMs),
                              .strength = strength,
                              .type = source.type});
