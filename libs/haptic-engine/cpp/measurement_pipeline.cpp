@@ -5,7 +5,8 @@
 namespace tunefelt {
 
 MeasurementPipeline::MeasurementPipeline()
-    : sequencer_([this](const AnalysisSignals& signals) {
+    : featureExtractor_([](std::span<const float>) {}),
+      sequencer_([this](const AnalysisSignals& signals) {
         featureExtractor_.appendSamples(signals.mono);
         melodyTracker_.appendSamples(signals.mono);
         bassMeter_.appendSamples(signals.bassMid, signals.bassSide);

@@ -99,16 +99,18 @@ void Resampler::produceSamples(std::size_t count, std::vector<float>& output) {
 
   output.resize(output.size() + count);
   std::size_t startIndex = 0;
+  std::uint32_t remainder = positionRemainder_;
   for (float& sample : std::span(output).last(count)) {
-    const auto phase = static_cast<std::size_t>(positionRemainder_ * phaseScale >> 32);
+    const auto phase = static_cast<std::size_t>(remainder * phaseScale >> 32);
     sample = applyKernel(&pendingInput_[startIndex], &kernels_[phase * tapCount_], tapCount_);
     startIndex += wholeStep;
-    positionRemainder_ += remainderStep;
-    if (positionRemainder_ >= stepDenominator_) {
-      positionRemainder_ -= stepDenominator_;
+    remainder += remainderStep;
+    if (remainder >= stepDenominator_) {
+      remainder -= stepDenominator_;
       ++startIndex;
     }
   }
+  positionRemainder_ = remainder;
   pendingInput_.erase(pendingInput_.begin(),
                       pendingInput_.begin() + static_cast<std::ptrdiff_t>(startIndex));
   outputCount_ += static_cast<std::int64_t>(count);

@@ -39,7 +39,9 @@ std::span<const float> getCentralSamples(std::span<const float> window, std::siz
 
 }  // namespace
 
-FeatureExtractor::FeatureExtractor() : pendingSamples_(kMaxWindowSize / 2) {}
+FeatureExtractor::FeatureExtractor(SpectrumConsumer consumeNarrowbandSpectrum)
+    : consumeNarrowbandSpectrum_(std::move(consumeNarrowbandSpectrum)),
+      pendingSamples_(kMaxWindowSize / 2) {}
 
 void FeatureExtractor::appendSamples(std::span<const float> samples) {
   pendingSamples_.insert(pendingSamples_.end(), samples.begin(), samples.end());
@@ -66,15 +68,22 @@ void FeatureExtractor::extractPendingFrames() {
     const float newestPower = computeMeanSquare(remaining.first(requiredSize).last(newestCount));
     maskingFloor_ = std::max({newestPower * kMasking.floorToPeakRatio,
                               maskingFloor_ * kMasking.decayPerFrame, kMasking.minFloor});
-
-    const auto window = remaining.first(kMaxWindowSize);
-    narrowbandExtractor_.extractFrame(window, maskingFloor_, features_.narrowband);
-    widebandExtractor_.extractFrame(getCentralSamples(window, WidebandExtractor::kWindowSize),
-                                    maskingFloor_, features_.wideband);
-    attackExtractor_.extractFrame(getCentralSamples(window, AttackExtractor::kWindowSize),
-                                  features_.attack);
+    extractFrame(remaining.first(kMaxWindowSize));
   }
   pendingSamples_.erase(pendingSamples_.begin(), pendingSamples_.end() - std::ssize(remaining));
+}
+
+void FeatureExtractor::extractFrame(std::span<const float> window) {
+  const auto narrowbandBins = narrowbandSpectrum_.computeBins(window);
+  narrowbandExtractor_.extractFrame(narrowbandBins, maskingFloor_, features_.narrowband);
+  consumeNarrowbandSpectrum_(narrowbandBins);
+
+  const auto widebandBins =
+      widebandSpectrum_.computeBins(getCentralSamples(window, WidebandExtractor::kWindowSize));
+  widebandExtractor_.extractFrame(widebandBins, maskingFloor_, features_.wideband);
+
+  attackExtractor_.extractFrame(getCentralSamples(window, AttackExtractor::kWindowSize),
+                                features_.attack);
 }
 
 }  // namespace tunefelt

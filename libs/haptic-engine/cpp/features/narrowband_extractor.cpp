@@ -50,9 +50,8 @@ NarrowbandExtractor::NarrowbandExtractor() : bandEdges_{kParameters.firstBin} {
 // 1. Compare each bin's magnitude with its value 40 ms earlier. The increases describe the frame
 //    halfway between the two.
 // 2. Compute the note flux and the contrast.
-void NarrowbandExtractor::extractFrame(std::span<const float> samples, float maskingFloor,
+void NarrowbandExtractor::extractFrame(std::span<const float> bins, float maskingFloor,
                                        NarrowbandFeatures& features) {
-  const std::span<const float> bins = spectrum_.computeBins(samples);
   const std::span<float> magnitudes = magnitudeHistory_[frameIndex_ % kHistorySize];
   Float4 magnitudeSum{};
   Float4 increaseSum{};

@@ -6,28 +6,25 @@
 #include <vector>
 
 #include "features/frame_features.h"
-#include "features/power_spectrum.h"
 
 namespace tunefelt {
 
 class NarrowbandExtractor {
  public:
   static constexpr std::size_t kWindowSize = 1024;
+  // 0 to 4 kHz.
+  static constexpr std::size_t kBinCount = kWindowSize / 4;
 
   NarrowbandExtractor();
 
-  // Appends the features of the next frame, whose window is `samples`.
-  void extractFrame(std::span<const float> samples, float maskingFloor,
-                    NarrowbandFeatures& features);
+  // Appends the features of the next frame, whose PowerSpectrum is `bins`.
+  void extractFrame(std::span<const float> bins, float maskingFloor, NarrowbandFeatures& features);
 
  private:
-  // 0 to 4 kHz.
-  static constexpr std::size_t kBinCount = kWindowSize / 4;
   static constexpr std::size_t kHistorySize = 4;
 
   float computeNoteFlux(std::span<const float> bins, float maskingFloor);
 
-  PowerSpectrum spectrum_{kWindowSize, kBinCount};
   // Band n covers the bins from bandEdges_[n] up to bandEdges_[n + 1].
   std::vector<std::size_t> bandEdges_;
   // Ring buffers, indexed by frame index modulo kHistorySize.

@@ -97,9 +97,8 @@ WidebandExtractor::WidebandExtractor() {
 // 1. Sum the power spectrum into bands.
 // 2. Take as each band's reference its greater power of 20 and 30 ms earlier.
 // 3. Reduce the bands, and their rise above the reference, to one number per feature.
-void WidebandExtractor::extractFrame(std::span<const float> samples, float maskingFloor,
+void WidebandExtractor::extractFrame(std::span<const float> bins, float maskingFloor,
                                      WidebandFeatures& features) {
-  const std::span<const float> bins = spectrum_.computeBins(samples);
   const Bands bands = sumBands(bins);
   const auto loadPower = [&](std::size_t band) { return loadFloat4(&bands[band]); };
   const auto loadReference = [&](std::size_t band) {

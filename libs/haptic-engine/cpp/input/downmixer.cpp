@@ -16,21 +16,27 @@ struct DownmixParameters {
   // Keeps the level of a signal that is the same in two channels.
   float channelGain = 0.5f;
   // Per block; about half a second of memory.
-  float energyDecay = 0.95f;
+  float energyDecay = 0.98f;
   // Wide stereo has about equal mid and side energy, so only a ratio of 6 dB changes the polarity.
   float polarityChangeRatio = 4;
 };
 constexpr DownmixParameters kParameters;
 
 // Replaces NaN, infinity and tiny values with 0, and clamps the rest.
-void sanitiseSamples(std::span<float> samples) {
+inline Float4 sanitiseLanes(Float4 lanes) {
   const Float4 maxSample = broadcastFloat4(kParameters.maxMagnitude);
-  for (std::size_t index = 0; index < samples.size(); index += kLaneCount) {
-    const Float4 lanes = loadFloat4(&samples[index]);
-    const Float4 magnitude = getLaneMaxima(lanes, -lanes);
-    const Int4 isUsable = (magnitude >= kParameters.minMagnitude) & (magnitude < INFINITY);
-    const Float4 clamped = getLaneMinima(getLaneMaxima(lanes, -maxSample), maxSample);
-    storeFloat4(&samples[index], isUsable ? clamped : Float4{});
+  const Float4 magnitude = getLaneMaxima(lanes, -lanes);
+  const Int4 isUsable = (magnitude >= kParameters.minMagnitude) & (magnitude < INFINITY);
+  return isUsable ? getLaneMinima(getLaneMaxima(lanes, -maxSample), maxSample) : Float4{};
+}
+
+void sanitiseSamples(std::span<const float> source, float* destination) {
+  for (; source.size() >= kLaneCount; source = source.subspan(kLaneCount)) {
+    storeFloat4(destination, sanitiseLanes(loadFloat4(source.data())));
+    destination += kLaneCount;
+  }
+  for (const float sample : source) {
+    *destination++ = sanitiseLanes(broadcastFloat4(sample))[0];
   }
 }
 
@@ -42,12 +48,10 @@ void sanitiseSamples(std::span<float> samples) {
 // 4. Add the other channels to mid with equal gain, since decoders differ in channel order.
 DownmixedBlock Downmixer::downmixBlock(std::span<const float> samples) {
   const std::size_t sampleFrameCount = samples.size() / channelCount_;
-  sanitisedSamples_.assign(samples.begin(), samples.end());
   sanitisedSamples_.resize(roundUpToLanes(sampleFrameCount) * channelCount_);
-  sanitiseSamples(sanitisedSamples_);
+  sanitiseSamples(samples, sanitisedSamples_.data());
   if (channelCount_ == 1) {
-    side_.resize(sampleFrameCount);
-    return {.mid = std::span(sanitisedSamples_).first(sampleFrameCount), .side = side_};
+    return {.mid = std::span(sanitisedSamples_).first(sampleFrameCount), .side = {}};
   }
   splitFrontPair(sampleFrameCount);
   correctPolarity();

@@ -10,7 +10,7 @@ namespace tunefelt {
 struct DownmixedBlock {
   // The sum of all channels.
   std::span<const float> mid;
-  // The difference of the first two channels, which holds what cancels in `mid`.
+  // The difference of the first two channels, which holds what cancels in `mid`. Empty for mono.
   std::span<const float> side;
 };
 
@@ -19,7 +19,7 @@ class Downmixer {
  public:
   explicit Downmixer(std::size_t channelCount) : channelCount_(channelCount) {}
 
-  // `samples` is a block of some tens of milliseconds; the polarity is chosen once per block.
+  // `samples` is a block of about 10 ms; the polarity is chosen once per block.
   DownmixedBlock downmixBlock(std::span<const float> samples);
 
  private:

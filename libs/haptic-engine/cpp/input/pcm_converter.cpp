@@ -9,7 +9,7 @@ namespace tunefelt {
 namespace {
 
 struct ConversionParameters {
-  int blocksPerSecond = 40;
+  int blocksPerSecond = 100;
   // Flat to 5 kHz. Content from 8 to 11 kHz folds into the band above that, where only attacks are
   // measured, and keeps hi-hats detectable.
   int monoKernelPeriodCount = 8;
@@ -66,7 +66,9 @@ std::int64_t PcmConverter::finishConversion() {
   const std::int64_t durationMs = (getDurationUs() + 999) / 1000;
   monoResampler_.finishStream(durationMs * kAnalysisSampleRateHz / 1000, signals_.mono);
   bassMidResampler_.finishStream(durationMs * kBassSampleRateHz / 1000, signals_.bassMid);
-  bassSideResampler_.finishStream(durationMs * kBassSampleRateHz / 1000, signals_.bassSide);
+  if (format_.channelCount > 1) {
+    bassSideResampler_.finishStream(durationMs * kBassSampleRateHz / 1000, signals_.bassSide);
+  }
   emitSignals();
   return durationMs;
 }
@@ -84,6 +86,8 @@ void PcmConverter::convertBlock(std::span<const float> interleavedSamples) {
 }
 
 void PcmConverter::emitSignals() {
+  // Mono has no side signal.
+  signals_.bassSide.resize(signals_.bassMid.size());
   dcBlocker_.filterInPlace(signals_.mono);
   consumeSignals_(signals_);
   signals_.mono.clear();
