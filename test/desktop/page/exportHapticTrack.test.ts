@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {openAnalysisBytes} from '@/formats/analysisFile';
+import {createTrackSource} from '@/formats/track/createTrackSource';
 import {MAX_TRACK_SIZE_BYTES} from '@/formats/track/hapticTrack';
 import {parseHapticTrack} from '@/formats/track/parseHapticTrack';
 import {
@@ -15,34 +16,26 @@ beforeAll(async () => {
   sampleFrames = await sample.readFrames(0, sample.durationMs / 10);
 });
 
-/** The intensity of a parsed curve at each frame of the sample. */
-function sampleCurve(points) {
-  const intensities = Array(sampleFrames.mainIntensity.length).fill(0);
-  points.slice(1).forEach((end, index) => {
-    const start = points[index];
-    const slope =
-      (end.intensity - start.intensity) / (end.timeMs - start.timeMs);
-    for (let timeMs = start.timeMs; timeMs <= end.timeMs; timeMs += 10) {
-      intensities[timeMs / 10] =
-        start.intensity + slope * (timeMs - start.timeMs);
-    }
-  });
-  return intensities;
+/** The frames that a phone plays from `json`. */
+function readTrackFrames(json) {
+  return createTrackSource(parseHapticTrack(json)).readFrames(
+    0,
+    sample.durationMs / 10,
+  );
 }
 
-it.each([
-  ['rumble', 'bassIntensity'],
-  ['buzz', 'mainIntensity'],
-])('writes %s within 0.03 of %s', async (listName, layerName) => {
-  const track = parseHapticTrack(
-    await exportHapticTrack(sample, MAX_TRACK_SIZE_BYTES),
-  );
+it.each(['bassIntensity', 'mainIntensity'])(
+  'keeps %s within 0.03',
+  async layerName => {
+    const json = await exportHapticTrack(sample, MAX_TRACK_SIZE_BYTES);
 
-  const errors = sampleCurve(track[listName]).map((intensity, index) =>
-    Math.abs(intensity - sampleFrames[layerName][index]),
-  );
-  expect(Math.max(...errors)).toBeLessThan(0.03);
-});
+    const errors = (await readTrackFrames(json))[layerName].map(
+      (intensity, index) =>
+        Math.abs(intensity - sampleFrames[layerName][index]),
+    );
+    expect(Math.max(...errors)).toBeLessThan(0.03);
+  },
+);
 
 describe('with a third of the space that full detail needs', () => {
   let maxSizeBytes;
@@ -65,15 +58,16 @@ describe('with a third of the space that full detail needs', () => {
     );
   });
 
-  it('stays still through every half-second silence', () => {
+  it('stays still through every half-second silence', async () => {
     const isWithinSilence = index =>
       index >= 25 &&
       sampleFrames.mainIntensity
         .subarray(index - 25, index + 25)
         .every(intensity => intensity === 0);
 
-    const intensities = sampleCurve(parseHapticTrack(json).buzz).filter(
-      (_, index) => isWithinSilence(index),
+    const {mainIntensity} = await readTrackFrames(json);
+    const intensities = mainIntensity.filter((_, index) =>
+      isWithinSilence(index),
     );
 
     expect(new Set(intensities)).toEqual(new Set([0]));
