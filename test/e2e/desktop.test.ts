@@ -22,10 +22,10 @@ let desktopPage;
 beforeEach(async () => {
   host = await spawnDesktopHost();
   desktopPage = await openPage();
-  await desktopPage.goto(host.pageUrl);
+  await desktopPage.goto(host.url);
 });
 
-afterEach(() => host.stopHost());
+afterEach(() => host.stopServer());
 
 async function openVideo() {
   await pickFiles(
@@ -58,7 +58,7 @@ it('vibrates the phone while the computer plays, from pairing until the host sto
   await playFrom(desktopPage, 20000);
   await waitForVibration();
 
-  host.stopHost();
+  host.stopServer();
   await app.getByText('Connection lost').waitFor();
   expect(await getLastMethod()).toBe('stop');
 });

@@ -18,7 +18,7 @@ const DESKTOP_VIEWPORT = {width: 1280, height: 800};
 
 interface HostSceneContext extends SceneContext {
   desktopPage: Page;
-  stopHost(): void;
+  stopServer(): void;
 }
 
 /** Runs `runScene` with the real host, its page, and the app on its Desktop session screen. */
@@ -27,7 +27,7 @@ function createHostScene(
 ): Scene {
   return {
     runScene: async context => {
-      const {pageUrl, stopHost} = await spawnDesktopHost();
+      const {url, stopServer} = await spawnDesktopHost();
       const isDark = await context.page.evaluate(
         () => matchMedia('(prefers-color-scheme: dark)').matches,
       );
@@ -39,11 +39,11 @@ function createHostScene(
           colorScheme: isDark ? 'dark' : 'light',
         });
       try {
-        await desktopPage.goto(pageUrl);
+        await desktopPage.goto(url);
         await openDesktopSession(context.page);
-        await runScene({...context, desktopPage, stopHost});
+        await runScene({...context, desktopPage, stopServer});
       } finally {
-        stopHost();
+        stopServer();
         await desktopPage.close();
       }
     },
@@ -51,7 +51,7 @@ function createHostScene(
 }
 
 const sessionScene = createHostScene(
-  async ({page, desktopPage, captureScreen, stopHost}) => {
+  async ({page, desktopPage, captureScreen, stopServer}) => {
     await captureScreen('desktop-scanning');
     await captureScreen('desktop-page-empty', desktopPage);
     await scanQrCode(page, desktopPage);
@@ -73,14 +73,14 @@ const sessionScene = createHostScene(
     await captureScreen('desktop-closed');
     await pressControl(page, 'Connect again');
     await page.getByText('Connected', {exact: true}).waitFor();
-    stopHost();
+    stopServer();
     await captureScreen('desktop-lost');
     await captureScreen('desktop-page-stopped', desktopPage);
   },
 );
 
 const failureScene = createHostScene(
-  async ({page, desktopPage, captureScreen, stopHost}) => {
+  async ({page, desktopPage, captureScreen, stopServer}) => {
     await pickFiles(
       desktopPage,
       'Choose a file',
@@ -102,7 +102,7 @@ const failureScene = createHostScene(
     await typePairing(page, addressText, '482193');
     await pressControl(page, 'Connect');
     await captureScreen('desktop-wrong-code');
-    stopHost();
+    stopServer();
     await setDeviceState(page, {isLocalNetworkDenied: true});
     await pressControl(page, 'Connect');
     await captureScreen('desktop-local-network-denied');
