@@ -16,7 +16,7 @@ export function MediaPlayer({
   onPlayRequest,
   onError,
 }: MediaPlayerProps): ReactElement {
-  const [isPaused, setIsPaused] = useState(true);
+  const [isPaused, setIsPaused] = useState(false);
   const isVideo = media.kind === 'video';
   return (
     <>
@@ -32,7 +32,8 @@ export function MediaPlayer({
         onPlay={() => setIsPaused(false)}
         onPause={() => setIsPaused(true)}
         onLoadedMetadata={({currentTarget}) => {
-          currentTarget.focus();
+          setIsPaused(currentTarget.paused);
+          currentTarget.focus({preventScroll: true});
           if (isVideo && currentTarget.videoWidth === 0) {
             onError(
               'This browser can’t show the picture. You can still feel the sound, or try another browser.',

@@ -8,11 +8,17 @@ export function PhoneList({phones}: {phones: OperatingSystem[]}): ReactElement {
     <>
       <ul aria-label="Phones" className="phone-list">
         {phones.length === 0 && <li>Waiting for a phone</li>}
-        {phones.map((operatingSystem, index) => (
-          <li key={index} className="connected">
-            {PHONE_NAMES[operatingSystem]}
-          </li>
-        ))}
+        {[...new Set(phones)].map(operatingSystem => {
+          const phoneCount = phones.filter(
+            phone => phone === operatingSystem,
+          ).length;
+          return (
+            <li key={operatingSystem} className="connected">
+              {PHONE_NAMES[operatingSystem]}
+              {phoneCount > 1 && ` × ${phoneCount}`}
+            </li>
+          );
+        })}
       </ul>
       <p className="caption">
         {phones.length === 0
