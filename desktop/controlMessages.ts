@@ -20,7 +20,12 @@ export const MAX_ANALYSIS_SIZE_BYTES = 16 * 1024 * 1024;
 export const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('openMedia'), title: mediaTitleSchema}),
   z.object({type: z.literal('closeMedia')}),
-  z.object({type: z.literal('playback'), playback: playbackSchema}),
+  z.object({
+    type: z.literal('playback'),
+    playback: playbackSchema,
+    /** `Date.now()`, which the page and the host share. */
+    unixTimeMs: z.number(),
+  }),
 ]);
 
 /** The only message from the host to the page. */

@@ -72,12 +72,12 @@ export class HostSession {
     this.publishMedia(null);
   }
 
-  /** The arrival time stands for the capture time, because the page is on the same computer. */
-  publishPlayback(playback: Playback): void {
+  /** `ageMs` is the time since the page read the position. */
+  publishPlayback(playback: Playback, ageMs: number): void {
     this.lastPlayback = {
       ...playback,
       type: 'playback',
-      hostTimeMs: performance.now(),
+      hostTimeMs: performance.now() - ageMs,
     };
     this.broadcastMessage(this.lastPlayback);
   }

@@ -39,7 +39,10 @@ export function serveControlSockets(
       case 'closeMedia':
         return session.closeMedia();
       case 'playback':
-        return session.publishPlayback(message.playback);
+        return session.publishPlayback(
+          message.playback,
+          Date.now() - message.unixTimeMs,
+        );
       default:
         return activeSocket?.terminate();
     }

@@ -60,7 +60,7 @@ export async function startFakeDesktopHost() {
 
   function pause(positionMs = 0) {
     clearInterval(positionTimer);
-    session.publishPlayback({isPlaying: false, positionMs, rate: 1});
+    session.publishPlayback({isPlaying: false, positionMs, rate: 1}, 0);
   }
 
   function play(startPositionMs = 0, rate = 1) {
@@ -68,7 +68,7 @@ export async function startFakeDesktopHost() {
     const publishPosition = () => {
       const positionMs =
         startPositionMs + (performance.now() - startTimeMs) * rate;
-      session.publishPlayback({isPlaying: true, positionMs, rate});
+      session.publishPlayback({isPlaying: true, positionMs, rate}, 0);
     };
     pause(startPositionMs);
     publishPosition();

@@ -37,7 +37,11 @@ export function usePhoneSync({
   useEffect(() => {
     if (socket && video) {
       return subscribeToPlayback(video, playback =>
-        sendMessage(socket, {type: 'playback', playback}),
+        sendMessage(socket, {
+          type: 'playback',
+          playback,
+          unixTimeMs: Date.now(),
+        }),
       );
     }
   }, [socket, video]);

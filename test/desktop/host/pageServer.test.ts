@@ -103,11 +103,26 @@ describe('relaying', () => {
     const phones = [await pairAndAwaitAnalysis(), await pairAndAwaitAnalysis()];
     const playback = {isPlaying: true, positionMs: 61000, rate: 1};
 
-    page.sendMessage({type: 'playback', playback});
+    page.sendMessage({type: 'playback', playback, unixTimeMs: Date.now()});
 
     for (const phone of phones) {
       expect(await phone.readMessage()).toMatchObject(playback);
     }
+  });
+
+  it('timestamps a delayed position with its capture time', async () => {
+    const page = await openPageWithMedia();
+    const phone = await pairAndAwaitAnalysis();
+    const playback = {isPlaying: true, positionMs: 61000, rate: 1};
+
+    page.sendMessage({
+      type: 'playback',
+      playback,
+      unixTimeMs: Date.now() - 60000,
+    });
+
+    const {hostTimeMs} = await phone.readMessage();
+    expect(performance.now() - hostTimeMs).toBeGreaterThanOrEqual(60000);
   });
 
   it('closes the media when the page closes', async () => {
