@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '@/theme/tokens';
 import type {MediaItem} from '@/types/media';
 import type {ItemAction} from './ItemActionModals';
@@ -26,6 +26,8 @@ export function MediaList({
   onItemAction,
 }: MediaListProps): ReactElement {
   const [swipedId, setSwipedId] = useState<string | null>(null);
+  // In a collapsed list every row measures 0, so FlashList would render all of them.
+  const [isCollapsed, setIsCollapsed] = useState(false);
 
   const updateSwipedId = useCallback((mediaId: string, isSwiped: boolean) => {
     if (isSwiped) {
@@ -43,29 +45,34 @@ export function MediaList({
   );
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={item => item.id}
-      renderItem={({item}) => (
-        <MediaRow
-          item={item}
-          isSwiped={item.id === swipedId}
-          onSwipedChange={updateSwipedId}
-          onOpen={onOpenItem}
-          onAction={startAction}
-        />
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyContent}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      onScrollBeginDrag={() => setSwipedId(null)}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <View
+      style={styles.list}
+      onLayout={event => setIsCollapsed(event.nativeEvent.layout.height === 0)}>
+      <FlashList
+        data={isCollapsed ? [] : items}
+        keyExtractor={item => item.id}
+        renderItem={({item}) => (
+          <MediaRow
+            item={item}
+            isSwiped={item.id === swipedId}
+            onSwipedChange={updateSwipedId}
+            onOpen={onOpenItem}
+            onAction={startAction}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={items.length === 0 ? emptyContent : null}
+        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+        onScrollBeginDrag={() => setSwipedId(null)}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: {flex: 1},
   content: {paddingBottom: spacing.lg},
 });
