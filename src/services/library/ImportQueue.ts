@@ -90,15 +90,11 @@ export class ImportQueue {
   }
 
   private runJob(mediaId: string, task: JobTask): Promise<void> {
-    let isFinished = false;
-    const job = new ImportJob(mediaId, progress => {
-      // A progress event can arrive after the result.
-      if (!isFinished) {
-        this.setProgress(mediaId, progress);
-      }
-    });
+    const job = new ImportJob(mediaId, progress =>
+      this.setProgress(mediaId, progress),
+    );
     const completion = task(job).finally(() => {
-      isFinished = true;
+      job.stopReporting();
       this.activeJobs.delete(mediaId);
       this.setProgress(mediaId, undefined);
     });

@@ -76,6 +76,19 @@ describe('progress', () => {
     expect(app.getProgress(mediaId)).toEqual({phase: 'analysing', percent: 62});
   });
 
+  it('publishes only the first and last steps of a burst', async () => {
+    const mediaId = await app.importFile();
+    const percents = [];
+    app.imports.subscribe(() =>
+      percents.push(app.getProgress(mediaId).percent),
+    );
+
+    [1, 2, 3, 4].forEach(percent => analyses[0].reportProgress(percent));
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(percents).toEqual([1, 4]);
+  });
+
   it('follows the bytes of a slow copy', async () => {
     const {mediaId} = await startSlowCopy();
 
