@@ -72,7 +72,7 @@ function GeneratedPicture({item, iconSize}: PictureProps): ReactElement {
       <WaveformArtwork
         mediaId={item.id}
         levels={levels}
-        style={styles.waveform}
+        style={StyleSheet.absoluteFill}
       />
     );
   }
@@ -92,13 +92,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-  },
-  // The waveform is scaled to its height, so it is made taller than the frame.
-  waveform: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    top: '-15%',
-    bottom: '-15%',
   },
 });

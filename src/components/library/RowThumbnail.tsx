@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     bottom: 6,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.badge,
-    backgroundColor: darkPalette.scrim,
+    backgroundColor: darkPalette.surface,
   },
   track: {
     position: 'absolute',

@@ -24,7 +24,7 @@ function showPersistenceProblem(
       return showErrorMessage(
         `Tunefelt couldn't read your ${storeName}.`,
         storeName === 'library'
-          ? 'Your songs and videos are safe. The list is being made again.'
+          ? 'Your songs and videos are safe. They will be back in a moment.'
           : 'Please set them up again.',
       );
   }
