@@ -8,6 +8,9 @@ import type {TimelineFrames} from './timelineTypes';
 export const LOOKAHEAD_MS = 200;
 // A tap is dropped once its sound is this far in the past.
 const MAX_TAP_LATENESS_MS = 30;
+// A tap that a correction skipped is no later than the taps before it were, so it can still be
+// submitted for this long after the reschedule.
+const SKIPPED_TAP_TIMEOUT_MS = 50;
 
 export interface EventSink {
   getEngineInfo(): EngineInfo;
@@ -41,9 +44,9 @@ export class EventSchedule {
   private readonly builder: EventBuilder;
   private readonly rate: number;
   private readonly startLatencyMs: number;
+  /** On the `performance.now()` clock. */
+  private readonly keepsLateTapsUntilMs: number;
   private cursors: Cursors;
-  /** A tap that a correction skipped is no later than the taps before it were, so it is played, not dropped. */
-  private keepsLateTaps: boolean;
   private submissions: Submission[] = [];
 
   /** Taps before `firstTapPositionMs`, a media time, have been played by an earlier schedule. */
@@ -60,7 +63,10 @@ export class EventSchedule {
     this.rate = clock.getRate();
     this.startLatencyMs = engineInfo.startLatencyMs;
     this.outputOffsetMs = outputOffsetMs;
-    this.keepsLateTaps = firstTapPositionMs !== undefined;
+    this.keepsLateTapsUntilMs =
+      firstTapPositionMs === undefined
+        ? -Infinity
+        : performance.now() + SKIPPED_TAP_TIMEOUT_MS;
 
     // With an output offset the playhead starts before the anchor, where nothing is heard.
     const startMs = Math.max(
@@ -79,7 +85,8 @@ export class EventSchedule {
 
   /** Submits the events that start within `LOOKAHEAD_MS`. Refused events are built again by the next call. */
   submitDueEvents(frames: TimelineFrames, settings: MixSettings): SubmitResult {
-    const playheadMs = this.getPlayheadMs(performance.now());
+    const nowMs = performance.now();
+    const playheadMs = this.getPlayheadMs(nowMs);
     const earliestMs = playheadMs + this.builder.attackMs;
     const remainingTaps = filterTaps(frames.taps, settings.tapFilter).filter(
       tap => tap.timeMs / this.rate >= this.cursors.taps,
@@ -87,11 +94,11 @@ export class EventSchedule {
     this.cursors = {
       main: Math.max(this.cursors.main, earliestMs),
       bass: Math.max(this.cursors.bass, earliestMs),
-      taps: this.keepsLateTaps
-        ? this.cursors.taps
-        : Math.max(this.cursors.taps, this.getTapDeadlineMs(playheadMs)),
+      taps:
+        nowMs < this.keepsLateTapsUntilMs
+          ? this.cursors.taps
+          : Math.max(this.cursors.taps, this.getTapDeadlineMs(playheadMs)),
     };
-    this.keepsLateTaps = false;
     const taps = remainingTaps
       .filter(tap => tap.timeMs / this.rate >= this.cursors.taps)
       .map(({timeMs, strength, sharpness}) => ({

@@ -28,6 +28,17 @@ describe('an engine that refuses events', () => {
     expect(listTapTimes(engine)).toEqual([0, 500]);
   });
 
+  it('receives a tap that a reschedule skipped when the first retry succeeds', async () => {
+    const {engine, scheduler} = await playFor(600, {
+      parameters: {outputOffsetMs: 172},
+    });
+    engine.setRefusing(true);
+    scheduler.setParameters({outputOffsetMs: 0});
+    engine.setRefusing(false);
+    await jest.advanceTimersByTimeAsync(50);
+    expect(listTapTimes(engine)).toEqual([172, 615]);
+  });
+
   it('does not receive the taps that became late', async () => {
     const {engine, scheduler} = await playFor(100);
     engine.setRefusing(true);
