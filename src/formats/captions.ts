@@ -25,6 +25,8 @@ export class CaptionError extends Error {
 
 // An hour of captions with a timestamp on every word takes about 0.6 MB.
 export const MAX_CAPTION_FILE_MB = 2;
+// More than a screen can show. The library's time is quadratic in the length of a cue.
+const MAX_CUE_LENGTH = 2000;
 // A UTF-8 decoder produces these characters from other encodings and from binary files.
 const UNDECODED_CHARACTER = /[\0\uFFFD]/;
 const TIMING_LINE = /^\d+:.*-->/;
@@ -47,8 +49,9 @@ export function getPlainText(cueText: string): string {
 
 /** `lines` runs from a timing line up to the next one. */
 function parseSubtitleCue(lines: string[], lineNumber: number): Cue {
+  const cueSource = lines.join('\n').slice(0, MAX_CUE_LENGTH);
   // The library's WebVTT grammar is a superset of its SubRip grammar.
-  const [caption] = parseSubtitles(`${lines.join('\n')}\n`, {format: 'vtt'});
+  const [caption] = parseSubtitles(cueSource, {format: 'vtt'});
   if (caption?.type !== 'caption') {
     throw new CaptionError('damaged', lineNumber);
   }
