@@ -16,8 +16,8 @@ struct SalienceParameters {
   // A pure tone is still a pitch, so the fundamental has this extra weight, which needs no
   // adjacent harmonic.
   float fundamentalBonus = 0.25f;
-  // How far a peak may lie from a harmonic. The limit widens below the knee, where a Hz of error
-  // is a larger interval.
+  // How far a peak may lie from a harmonic. The limit widens below the knee at 1 kHz, where a Hz
+  // of error is a larger interval.
   float minToleranceCents = 50;
   float maxToleranceCents = 110;
   float toleranceKneeLogFrequency = 10;
@@ -36,8 +36,7 @@ constexpr float kMinLogPitch = 6;
 constexpr std::size_t kPitchBinCount = 6 * kBinsPerOctave;
 // Three vectors hold twice maxToleranceCents at any alignment.
 constexpr std::size_t kPeakWidthBins = 3 * kLaneCount;
-// The harmonic after the last one below kPitchBinCount is read too, and lies at most an octave
-// higher.
+// The first harmonic past kPitchBinCount is read too, and lies at most an octave higher.
 constexpr std::size_t kSpectrumBinCount = kPitchBinCount + kBinsPerOctave;
 
 struct Harmonic {
@@ -194,8 +193,7 @@ PitchCandidate measureCandidate(std::size_t pitchBin, std::span<const SpectralPe
     squaredAmplitudeSum += computeSquaredAmplitude(bin);
     tonalitySum += weight * peak.tonality;
     strengthSum += strength;
-    const float explainedStrength = explainedStrengths[peakIndex];
-    explainedSum += harmonic.weight * std::min(explainedStrength, strength);
+    explainedSum += harmonic.weight * std::min(explainedStrengths[peakIndex], strength);
     const float adjacentStrength =
         std::max(previousStrength, spectrum.strengths[pitchBin + harmonic.nextBinOffset]);
     explainedStrengths[peakIndex] += std::min(strength, maxOvertoneRatio * adjacentStrength);

@@ -1,8 +1,10 @@
 #include "melody/line_selection.h"
 
 #include <algorithm>
+#include <array>
 #include <cmath>
 
+#include "dsp/simd.h"
 #include "melody/bass_cancellation.h"
 #include "melody/local_means.h"
 
@@ -22,13 +24,12 @@ struct SelectionParameters {
   float registerTimeFrames = 150;
   // Costs are in log2 of the score: a cost of 1 equals half the score for one frame.
   float registerCostPerOctave = 0.5f;
-  float maxRegisterCost = 0.5f;
   float jumpCostPerOctave = 3.6f;
-  float maxJumpCost = 3.6f;
 };
 constexpr SelectionParameters kParameters;
 
-using Scores = PerCandidate<float>;
+// One value for each candidate, padded to whole vectors.
+using Scores = std::array<float, roundUpToLanes(kMaxCandidateCount)>;
 
 float computeAccompanimentGain(const PitchCandidate& candidate, const ContourStatistics& contour) {
   const float steadiness = std::max(1 - contour.fluctuation / kParameters.voiceFluctuation, 0.0f);
@@ -66,45 +67,55 @@ std::vector<float> estimateRegisters(std::span<const CandidateFrame> frames,
   return computeLocalMeans(bestPitches, kParameters.registerTimeFrames);
 }
 
-struct Predecessor {
-  std::size_t candidateIndex = 0;
-  float pathScore = 0;
+// In octaves, at most 1: beyond that, a larger leap is no less likely.
+Float4 computeDistances(Float4 logPitches, float otherLogPitch) {
+  const Float4 differences = logPitches - otherLogPitch;
+  return getLaneMinima(getLaneMaxima(differences, -differences), broadcastFloat4(1));
+}
+
+struct Predecessors {
+  Int4 candidateIndices{};
+  Float4 pathScores{};
 };
 
-// Returns the candidate of `frame` from which the best path reaches `logPitch` in the next frame.
-Predecessor findPredecessor(const CandidateFrame& frame, const Scores& pathScores, float logPitch) {
-  Predecessor best;
-  for (std::size_t index = 0; index < frame.candidateCount; ++index) {
-    const float jumpOctaves = std::abs(logPitch - frame.candidates[index].logPitch);
-    const float pathScore =
-        pathScores[index] -
-        std::min(kParameters.jumpCostPerOctave * jumpOctaves, kParameters.maxJumpCost);
-    if (index == 0 || pathScore > best.pathScore) {
-      best = {index, pathScore};
-    }
+// Returns the candidate of `frame` from which the best path reaches each of `nextLogPitches`.
+Predecessors findPredecessors(const CandidateFrame& frame, const Scores& pathScores,
+                              Float4 nextLogPitches) {
+  Predecessors best;
+  Int4 candidateIndices{};
+  for (std::size_t index = 0; index < frame.candidateCount; ++index, candidateIndices += 1) {
+    const Float4 jumpOctaves = computeDistances(nextLogPitches, frame.candidates[index].logPitch);
+    const Float4 scores = pathScores[index] - kParameters.jumpCostPerOctave * jumpOctaves;
+    const Int4 isBetter = (candidateIndices == 0) | (scores > best.pathScores);
+    best = {isBetter ? candidateIndices : best.candidateIndices,
+            isBetter ? scores : best.pathScores};
   }
   return best;
 }
 
-// The forward pass of the Viterbi algorithm: the score of the best path to each candidate.
+// The forward pass of the Viterbi algorithm: the score of the best path to each candidate. Lanes
+// past a frame's candidateCount are never read.
 std::vector<Scores> computePathScores(std::span<const CandidateFrame> frames,
                                       std::span<const Scores> scores,
                                       std::span<const float> registers) {
   std::vector<Scores> pathScores(frames.size());
   for (std::size_t frameIndex = 0; frameIndex < frames.size(); ++frameIndex) {
-    for (std::size_t index = 0; index < frames[frameIndex].candidateCount; ++index) {
-      const float logPitch = frames[frameIndex].candidates[index].logPitch;
-      const float registerCost =
-          std::min(kParameters.registerCostPerOctave * std::abs(logPitch - registers[frameIndex]),
-                   kParameters.maxRegisterCost);
-      float pathScore = std::log2(scores[frameIndex][index]) - registerCost;
+    std::array<float, roundUpToLanes(kMaxCandidateCount)> candidatePitches{};
+    for (std::size_t index = 0; index < kMaxCandidateCount; ++index) {
+      candidatePitches[index] = frames[frameIndex].candidates[index].logPitch;
+    }
+    for (std::size_t index = 0; index < frames[frameIndex].candidateCount; index += kLaneCount) {
+      const Float4 logPitches = loadFloat4(&candidatePitches[index]);
+      Float4 sums =
+          approximateLog2(loadFloat4(&scores[frameIndex][index])) -
+          kParameters.registerCostPerOctave * computeDistances(logPitches, registers[frameIndex]);
       if (frameIndex > 0) {
         // Only differences matter. Subtracting previous[0] keeps the scores small and precise.
         const Scores& previous = pathScores[frameIndex - 1];
-        pathScore +=
-            findPredecessor(frames[frameIndex - 1], previous, logPitch).pathScore - previous[0];
+        sums +=
+            findPredecessors(frames[frameIndex - 1], previous, logPitches).pathScores - previous[0];
       }
-      pathScores[frameIndex][index] = pathScore;
+      storeFloat4(&pathScores[frameIndex][index], sums);
     }
   }
   return pathScores;
@@ -123,12 +134,13 @@ std::vector<LinePoint> selectLine(std::span<const CandidateFrame> frames,
   const std::vector<Scores> pathScores = computePathScores(frames, scores, registers);
 
   std::vector<LinePoint> line(frames.size());
-  // Where no candidate follows, this is 0, which costs every candidate the same maxJumpCost.
+  // Where no candidate follows, this is 0, which is equally distant from every candidate.
   float nextLogPitch = 0;
   for (std::size_t frameIndex = frames.size(); frameIndex-- > 0;) {
     const CandidateFrame& frame = frames[frameIndex];
     const std::size_t index =
-        findPredecessor(frame, pathScores[frameIndex], nextLogPitch).candidateIndex;
+        findPredecessors(frame, pathScores[frameIndex], broadcastFloat4(nextLogPitch))
+            .candidateIndices[0];
     const PitchCandidate& candidate = frame.candidates[index];
     line[frameIndex] = {.candidate = candidate,
                         .contour = contours[frameIndex][index],

@@ -17,7 +17,7 @@ struct PitchCandidate {
   float salience = 0;          // Weighted sum of the strengths of its partials.
   float amplitude = 0;         // RMS of its partials.
   float tonality = 0;          // Mean SpectralPeak::tonality of its partials.
-  float spectrumShare = 0;     // Share of the frame's totalStrength in its partials.
+  float spectrumShare = 0;     // Share of the searched peaks' strength in its partials.
   float exclusiveShare = 0;    // Share of its salience that no more salient candidate explains.
   float fundamentalShare = 0;  // Share of its power in the fundamental.
 };

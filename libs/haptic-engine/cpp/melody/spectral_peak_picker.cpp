@@ -54,9 +54,8 @@ SpectralPeakPicker::SpectralPeakPicker() {
 
 // 1. Take the fourth root of each bin's magnitude. On that scale the top of a Hann lobe is almost
 //    a parabola, and a mean over bins is hardly raised by peaks.
-// 2. Interpolate the frequency and amplitude of each local maximum above that mean, the noise
-// floor.
-// 3. Subtract the noise floor, attenuate bass and sustained partials, and compress.
+// 2. Interpolate the frequency and amplitude of each local maximum above that mean.
+// 3. Subtract the mean as the noise floor, attenuate bass and sustained partials, and compress.
 std::span<const SpectralPeak> SpectralPeakPicker::findPeaks(
     std::span<const float, kWindowSize> samples) {
   computeSpectrum(samples);
@@ -86,7 +85,7 @@ void SpectralPeakPicker::computeSpectrum(std::span<const float, kWindowSize> sam
   }
 }
 
-float SpectralPeakPicker::computeFloorRoot(std::size_t bin) const {
+inline float SpectralPeakPicker::computeFloorRoot(std::size_t bin) const {
   constexpr std::size_t kRadius = kFloorBinCount / 2;
   const std::size_t firstBin = std::clamp(bin, kRadius, kBinCount - kRadius) - kRadius;
   Float4 sums{};
@@ -127,7 +126,7 @@ void SpectralPeakPicker::measureFourPeaks(std::size_t firstIndex) {
   const Float4 offsets = 0.5f * (right - left) / ((centre - left) + (centre - right));
   const Float4 frequenciesHz = (bins + offsets) * kBinWidthHz;
   const Float4 amplitudes = computeFourthPowers(centre + 0.25f * (right - left) * offsets);
-  const Float4 excesses = getLaneMaxima(amplitudes - computeFourthPowers(floorRoots), Float4{});
+  const Float4 excesses = amplitudes - computeFourthPowers(floorRoots);
   const Float4 bassGains = computeHighPassGains(frequenciesHz, kParameters.lowerCornerHz) *
                            computeHighPassGains(frequenciesHz, kParameters.upperCornerHz);
   const Float4 sustainGains =

@@ -28,6 +28,7 @@ struct VoicingParameters {
   // Amplitude against the next attackTimeFrames. The window shows a note before it starts.
   float attackWeight = 0.8f;
   float attackTimeFrames = 10;
+  // These weigh the fields of LinePoint; the duration is log2 of the contour's frameCount.
   float registerWeight = -3.5f;
   float fluctuationWeight = 4.5f;
   float durationWeight = -0.5f;
