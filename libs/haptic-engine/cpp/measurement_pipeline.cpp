@@ -5,10 +5,10 @@
 namespace tunefelt {
 
 MeasurementPipeline::MeasurementPipeline()
-    : featureExtractor_([](std::span<const float>) {}),
+    : featureExtractor_(
+          [this](std::span<const float> powers) { melodyTracker_.appendSpectrum(powers); }),
       sequencer_([this](const AnalysisSignals& signals) {
         featureExtractor_.appendSamples(signals.mono);
-        melodyTracker_.appendSamples(signals.mono);
         bassMeter_.appendSamples(signals.bassMid, signals.bassSide);
       }) {}
 

@@ -4,6 +4,7 @@
 #include <array>
 #include <cmath>
 
+#include "analysis_rates.h"
 #include "dsp/simd.h"
 #include "melody/local_maxima.h"
 
@@ -31,9 +32,13 @@ constexpr SalienceParameters kParameters;
 constexpr std::size_t kHarmonicCount = 20;
 constexpr std::size_t kBinsPerOctave = 48;
 constexpr float kBinsPerCent = kBinsPerOctave / 1200.0f;
-// From 64 to 4096 Hz, which covers every peak.
+// From 64 to 4096 Hz.
 constexpr float kMinLogPitch = 6;
 constexpr std::size_t kPitchBinCount = 6 * kBinsPerOctave;
+static_assert(SpectralPeakPicker::kBinCount * kAnalysisSampleRateHz /
+                      SpectralPeakPicker::kWindowSize <=
+                  4096,
+              "kPitchBinCount must cover every peak");
 // Three vectors hold twice maxToleranceCents at any alignment.
 constexpr std::size_t kPeakWidthBins = 3 * kLaneCount;
 // The first harmonic past kPitchBinCount is read too, and lies at most an octave higher.

@@ -1,45 +1,30 @@
 #include "melody/melody_tracker.h"
 
-#include <array>
 #include <cmath>
 #include <utility>
 
-#include "analysis_rates.h"
 #include "melody/bass_cancellation.h"
 #include "melody/line_selection.h"
 #include "melody/pitch_contours.h"
 #include "melody/voicing.h"
 
 namespace tunefelt {
-namespace {
 
-constexpr std::size_t kWindowSize = SpectralPeakPicker::kWindowSize;
-
-}  // namespace
-
-// Half a window of zeros centres frame 0 on the first sample.
-MelodyTracker::MelodyTracker() : pendingSamples_(kWindowSize / 2) {
+MelodyTracker::MelodyTracker() {
   candidateFrames_.reserve(kBlockFrameCount + 2 * kContextFrameCount);
 }
 
-void MelodyTracker::appendSamples(std::span<const float> samples) {
-  pendingSamples_.insert(pendingSamples_.end(), samples.begin(), samples.end());
-  std::span<const float> unread = pendingSamples_;
-  for (; unread.size() >= kWindowSize; unread = unread.subspan(kSamplesPerFrame)) {
-    candidateFrames_.push_back(
-        findPitchCandidates(peakPicker_.findPeaks(unread.first<kWindowSize>())));
-    if (candidateFrames_.size() == kBlockFrameCount + 2 * kContextFrameCount) {
-      decideFrames(kContextFrameCount);
-      candidateFrames_.erase(candidateFrames_.begin(), candidateFrames_.begin() + kBlockFrameCount);
-    }
+void MelodyTracker::appendSpectrum(std::span<const float> powers) {
+  candidateFrames_.push_back(findPitchCandidates(peakPicker_.findPeaks(powers)));
+  if (candidateFrames_.size() == kBlockFrameCount + 2 * kContextFrameCount) {
+    decideFrames(kContextFrameCount);
+    candidateFrames_.erase(candidateFrames_.begin(), candidateFrames_.begin() + kBlockFrameCount);
   }
-  pendingSamples_.erase(pendingSamples_.begin(), pendingSamples_.end() - std::ssize(unread));
 }
 
 std::vector<MelodyFrame> MelodyTracker::finishTracking() {
-  // These zeros complete every window whose centre lies within the stream.
-  appendSamples(std::array<float, kWindowSize / 2 - 1>{});
   decideFrames(0);
+  // Frees the block before the analyser's later stages allocate.
   candidateFrames_ = std::vector<CandidateFrame>();
   return std::move(melodyFrames_);
 }

@@ -20,17 +20,16 @@ class MelodyTracker {
 
   MelodyTracker();
 
-  // `samples` is finite 16 kHz mono audio in a chunk of any size.
-  void appendSamples(std::span<const float> samples);
+  // `powers` is the narrowband spectrum of the next frame, as FeatureExtractor supplies it.
+  void appendSpectrum(std::span<const float> powers);
 
-  // Ends the stream and returns ceil(sampleCount / 160) frames, frame n centred on n * 10 ms.
+  // Ends the stream and returns one frame for each spectrum.
   std::vector<MelodyFrame> finishTracking();
 
  private:
   void decideFrames(std::size_t trailingContextCount);
 
   SpectralPeakPicker peakPicker_;
-  std::vector<float> pendingSamples_;
   std::vector<CandidateFrame> candidateFrames_;
   std::vector<MelodyFrame> melodyFrames_;
 };

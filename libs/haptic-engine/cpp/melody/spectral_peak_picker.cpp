@@ -1,10 +1,10 @@
 #include "melody/spectral_peak_picker.h"
 
 #include <algorithm>
-#include <cmath>
-#include <numbers>
 
 #include "analysis_rates.h"
+#include "dsp/simd.h"
+#include "features/frame_features.h"
 #include "melody/local_maxima.h"
 
 namespace tunefelt {
@@ -26,10 +26,10 @@ struct PeakParameters {
 constexpr PeakParameters kParameters;
 
 constexpr float kBinWidthHz = float{kAnalysisSampleRateHz} / SpectralPeakPicker::kWindowSize;
+// A sinusoid's power is half its squared amplitude, and a Hann window spreads it over 1.5 bins.
+constexpr float kSquaredAmplitudePerPower = 3;
 // The noise floor is a mean over 250 Hz.
 constexpr std::size_t kFloorBinCount = 16;
-// Keeps decaying averages out of the slow subnormal range during digital silence.
-constexpr float kMinPower = 1e-20f;
 
 Float4 computeFourthPowers(Float4 values) { return (values * values) * (values * values); }
 
@@ -44,21 +44,12 @@ Float4 compressAmplitudes(Float4 amplitudes) {
 
 }  // namespace
 
-SpectralPeakPicker::SpectralPeakPicker() {
-  // A Hann window, scaled so that a sinusoid's magnitude equals its amplitude.
-  for (std::size_t index = 0; index < kWindowSize; ++index) {
-    const double sine = std::sin(std::numbers::pi * static_cast<double>(index) / kWindowSize);
-    window_[index] = static_cast<float>(sine * sine * 4 / kWindowSize);
-  }
-}
-
 // 1. Take the fourth root of each bin's magnitude. On that scale the top of a Hann lobe is almost
 //    a parabola, and a mean over bins is hardly raised by peaks.
 // 2. Interpolate the frequency and amplitude of each local maximum above that mean.
 // 3. Subtract the mean as the noise floor, attenuate bass and sustained partials, and compress.
-std::span<const SpectralPeak> SpectralPeakPicker::findPeaks(
-    std::span<const float, kWindowSize> samples) {
-  computeSpectrum(samples);
+std::span<const SpectralPeak> SpectralPeakPicker::findPeaks(std::span<const float> powers) {
+  updateMagnitudes(powers);
   collectRawPeaks();
   for (std::size_t index = 0; index < rawPeaks_.count; index += kLaneCount) {
     measureFourPeaks(index);
@@ -66,17 +57,10 @@ std::span<const SpectralPeak> SpectralPeakPicker::findPeaks(
   return std::span(peaks_).first(rawPeaks_.count);
 }
 
-void SpectralPeakPicker::computeSpectrum(std::span<const float, kWindowSize> samples) {
-  const std::span<float> windowedSamples = fft_.getSamples();
-  for (std::size_t index = 0; index < kWindowSize; index += kLaneCount) {
-    storeFloat4(&windowedSamples[index], loadFloat4(&samples[index]) * loadFloat4(&window_[index]));
-  }
-  fft_.transformForward();
-  std::array<float, kBinCount> powers;
-  fft_.computePowerSpectrum(powers);
-
+void SpectralPeakPicker::updateMagnitudes(std::span<const float> powers) {
   for (std::size_t bin = 0; bin < kBinCount; bin += kLaneCount) {
-    const Float4 magnitudes = computeSquareRoots(loadFloat4(&powers[bin]) + kMinPower);
+    const Float4 magnitudes =
+        computeSquareRoots(kSquaredAmplitudePerPower * loadFloat4(&powers[bin]) + kMinPower);
     const Float4 roots = computeSquareRoots(computeSquareRoots(magnitudes));
     const Float4 sustained = loadFloat4(&sustainedMagnitudes_[bin]);
     storeFloat4(&sustainedMagnitudes_[bin],

@@ -4,8 +4,7 @@
 #include <cstddef>
 #include <span>
 
-#include "dsp/real_fft.h"
-#include "dsp/simd.h"
+#include "features/narrowband_extractor.h"
 
 namespace tunefelt {
 
@@ -16,19 +15,17 @@ struct SpectralPeak {
   float tonality = 0;      // Share of the amplitude that lies above the noise floor, 0 to 1.
 };
 
-// Finds the sinusoids in consecutive frames of 16 kHz audio.
+// Finds the sinusoids in the spectra of consecutive frames.
 class SpectralPeakPicker {
  public:
-  // 64 ms, which separates the harmonics of the lowest voices.
-  static constexpr std::size_t kWindowSize = 1024;
-  // Up to 4 kHz. Higher harmonics of a moving pitch smear into noise.
-  static constexpr std::size_t kBinCount = 256;
+  // 64 ms, which separates the harmonics of the lowest voices, and bins up to 4 kHz.
+  static constexpr std::size_t kWindowSize = NarrowbandExtractor::kWindowSize;
+  static constexpr std::size_t kBinCount = NarrowbandExtractor::kBinCount;
   static constexpr std::size_t kMaxPeakCount = kBinCount / 2;
 
-  SpectralPeakPicker();
-
-  // Returns the peaks by ascending frequency. They stay valid until the next call.
-  std::span<const SpectralPeak> findPeaks(std::span<const float, kWindowSize> samples);
+  // `powers` is the next frame's PowerSpectrum. Returns its peaks by ascending frequency; they stay
+  // valid until the next call.
+  std::span<const SpectralPeak> findPeaks(std::span<const float> powers);
 
  private:
   // The local maxima of one frame, as one array per field so that four fit a vector.
@@ -38,13 +35,11 @@ class SpectralPeakPicker {
     std::size_t count = 0;
   };
 
-  void computeSpectrum(std::span<const float, kWindowSize> samples);
+  void updateMagnitudes(std::span<const float> powers);
   float computeFloorRoot(std::size_t bin) const;
   void collectRawPeaks();
   void measureFourPeaks(std::size_t firstIndex);
 
-  RealFft fft_{kWindowSize};
-  std::array<float, kWindowSize> window_{};
   std::array<float, kBinCount> magnitudeRoots_{};  // Fourth roots.
   std::array<float, kBinCount> sustainedMagnitudes_{};
   RawPeaks rawPeaks_{};

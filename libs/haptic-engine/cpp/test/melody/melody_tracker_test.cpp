@@ -7,6 +7,7 @@
 #include <numbers>
 
 #include "analysis_rates.h"
+#include "features/feature_extractor.h"
 #include "test/support/signals.h"
 
 namespace tunefelt::test {
@@ -16,10 +17,13 @@ using Frames = std::vector<MelodyFrame>;
 
 Frames trackMelody(const Signal& signal, std::size_t chunkSize = 4096) {
   MelodyTracker tracker;
+  FeatureExtractor extractor(
+      [&](std::span<const float> powers) { tracker.appendSpectrum(powers); });
   for (std::size_t offset = 0; offset < signal.size(); offset += chunkSize) {
-    tracker.appendSamples(
+    extractor.appendSamples(
         std::span(signal).subspan(offset, std::min(chunkSize, signal.size() - offset)));
   }
+  extractor.finishExtraction();
   return tracker.finishTracking();
 }
 

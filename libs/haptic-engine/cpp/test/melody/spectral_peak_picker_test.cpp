@@ -6,6 +6,7 @@
 #include <cmath>
 #include <vector>
 
+#include "features/power_spectrum.h"
 #include "test/support/signals.h"
 
 namespace tunefelt::test {
@@ -13,10 +14,13 @@ namespace {
 
 // Returns the peaks of one window of `signal`, after `frameCount` repeats of that window.
 std::vector<SpectralPeak> pickPeaks(const Signal& signal, int frameCount = 1) {
+  PowerSpectrum spectrum(SpectralPeakPicker::kWindowSize, SpectralPeakPicker::kBinCount);
+  const auto powers = spectrum.computeBins(
+      std::span(signal).subspan(signal.size() / 2, SpectralPeakPicker::kWindowSize));
   SpectralPeakPicker picker;
   std::span<const SpectralPeak> peaks;
   for (int frameIndex = 0; frameIndex < frameCount; ++frameIndex) {
-    peaks = picker.findPeaks(std::span(signal).subspan<4000, SpectralPeakPicker::kWindowSize>());
+    peaks = picker.findPeaks(powers);
   }
   return {peaks.begin(), peaks.end()};
 }
