@@ -36,6 +36,13 @@ export function MediaList({
       setSwipedId(currentId => (currentId === mediaId ? null : currentId));
     }
   }, []);
+  const openItem = useCallback(
+    (item: MediaItem) => {
+      setSwipedId(null);
+      onOpenItem(item);
+    },
+    [onOpenItem],
+  );
   const startAction = useCallback(
     (item: MediaItem, action: ItemAction) => {
       setSwipedId(null);
@@ -56,7 +63,7 @@ export function MediaList({
             item={item}
             isSwiped={item.id === swipedId}
             onSwipedChange={updateSwipedId}
-            onOpen={onOpenItem}
+            onOpen={openItem}
             onAction={startAction}
           />
         )}

@@ -5,7 +5,7 @@ import {SAMPLE_ITEM} from '@/services/library/sampleItem';
 import {useMediaAnalysis} from './useMediaAnalysis';
 
 // A passage in which the drums, the bass and the melody play together.
-const EXCERPT = {startMs: 24_300, durationMs: 4600};
+const EXCERPT = {startMs: 26_300, durationMs: 4600};
 
 /** The frames that the Sample's card draws, or null while they load. */
 export function useSampleFrames(): TimelineFrames | null {
