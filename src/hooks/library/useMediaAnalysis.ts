@@ -8,7 +8,7 @@ import {useAsyncValue} from '@/hooks/useAsyncValue';
 import {useImportProgress} from './useImportProgress';
 import {useMediaLibrary} from './useMediaLibrary';
 
-export type MediaAnalysis =
+type MediaAnalysis =
   | AnalysisResult
   | {status: 'loading'}
   | {status: 'rebuilding'; percent: number};

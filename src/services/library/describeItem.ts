@@ -7,7 +7,7 @@ export const KIND_LABELS: Record<MediaKind, string> = {
   video: 'Video',
 };
 
-export interface FailureText {
+interface FailureText {
   /** A few words for the item's row. */
   summary: string;
   title: string;

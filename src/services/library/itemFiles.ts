@@ -6,7 +6,7 @@ const SOURCE_PREFIX = 'source.';
 type StorageRoot = Pick<FileSystem, 'storageUri'>;
 
 /** Every file of an item is inside `directoryUri`. */
-export interface ItemFiles {
+interface ItemFiles {
   directoryUri: string;
   analysisUri: string;
   thumbnailUri: string;

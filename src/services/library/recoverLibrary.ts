@@ -117,6 +117,7 @@ export async function recoverLibrary(
   const itemsById = new Map(records.listItems().map(item => [item.id, item]));
   const deletedIds = records.listTombstones();
   const storedIds = await listStoredIds(fileSystem);
+  // The records are read again, because an import or a deletion can start during the listing.
   const knownIds = new Set([
     ...itemsById.keys(),
     ...records.listItems().map(item => item.id),

@@ -14,14 +14,12 @@ interface PersistenceStatus {
   problem: PersistenceProblem | null;
 }
 
-export interface Persistence {
+export interface PersistedStore<State> extends StoreApi<State> {
   persistenceStatus: ReadonlyStore<PersistenceStatus>;
   hydrateState(): Promise<void>;
   /** Waits for pending writes and retries a failed one. It never rejects. */
   flushState(): Promise<void>;
 }
-
-export interface PersistedStore<State> extends StoreApi<State>, Persistence {}
 
 interface PersistedStoreOptions<State> extends StoredStateFormat<State> {
   initialState: State;
