@@ -1,6 +1,8 @@
 // Renders the bundled audio, and analyses it with the real analyser. Needs ffmpeg.
+// With --check, writes nothing and fails if a committed analysis is stale.
 import {readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+import {parseArgs} from 'node:util';
 import {TIMING_CLICKS} from '@/services/timingClicks';
 import {MAX_MEDIA_DURATION_MS} from '@/types/media';
 import {HAPTIC_CORE_PATH} from '../../libs/haptic-engine/web/wasm/hapticCorePath';
@@ -48,16 +50,15 @@ function formatCaptions(): string {
   return ['WEBVTT\n', ...cues].join('\n');
 }
 
-async function writeAudioWithAnalysis(
-  baseName: string,
-  samples: Float32Array,
-): Promise<void> {
+function writeAudio(baseName: string, samples: Float32Array): void {
   const options = `-y -v error -f f32le -ar ${SAMPLE_RATE_HZ} -ac 2 -i - -c:a aac -b:a 128k -movflags +faststart -bitexact`;
   runCommand(
     ['ffmpeg', ...options.split(' '), getAssetPath(`${baseName}.m4a`)],
     Buffer.from(samples.buffer),
   );
+}
 
+async function analyseSamples(samples: Float32Array): Promise<Uint8Array> {
   const analyser = await WasmAnalyser.createAnalyser(
     readFileSync(HAPTIC_CORE_PATH),
     {maxDurationMs: MAX_MEDIA_DURATION_MS},
@@ -68,12 +69,20 @@ async function writeAudioWithAnalysis(
     channelCount: 2,
     timestampUs: 0,
   });
-  writeFileSync(getAssetPath(`${baseName}.tfha`), analyser.finishAnalysis());
+  return analyser.finishAnalysis();
 }
 
-async function buildSample(): Promise<void> {
-  await writeAudioWithAnalysis('sample', renderSample());
-  await writeAudioWithAnalysis('timing', renderTimingClicks());
+const RENDERERS = {sample: renderSample, timing: renderTimingClicks};
+
+async function writeAssets(): Promise<void> {
+  for (const [baseName, renderSamples] of Object.entries(RENDERERS)) {
+    const samples = renderSamples();
+    writeAudio(baseName, samples);
+    writeFileSync(
+      getAssetPath(`${baseName}.tfha`),
+      await analyseSamples(samples),
+    );
+  }
   writeFileSync(getAssetPath('sample.vtt'), formatCaptions());
   writeFileSync(
     getAssetPath('sample.json'),
@@ -81,4 +90,20 @@ async function buildSample(): Promise<void> {
   );
 }
 
-buildSample();
+async function checkAnalyses(): Promise<void> {
+  for (const [baseName, renderSamples] of Object.entries(RENDERERS)) {
+    const committedBytes = readFileSync(getAssetPath(`${baseName}.tfha`));
+    if (!committedBytes.equals(await analyseSamples(renderSamples()))) {
+      console.error(
+        `${baseName}.tfha is stale: run "npm run build:sample" and commit the result.`,
+      );
+      process.exitCode = 1;
+    }
+  }
+}
+
+if (parseArgs({options: {check: {type: 'boolean'}}}).values.check) {
+  checkAnalyses();
+} else {
+  writeAssets();
+}
