@@ -6,6 +6,7 @@ import {
   readArray,
   readObject,
   sortByTime,
+  TICKS_PER_MS,
   type JsonObject,
 } from './trackFields';
 
@@ -162,8 +163,8 @@ function readTimeMs(
     : originMs;
 }
 
-/** Rounds to a microsecond, so that an event ends exactly where the next one starts. */
+/** Rounds to a tick, so that an event ends exactly where the next one starts. */
 function addSeconds(timeMs: number, seconds: number): number {
-  const sumMs = Math.round(timeMs * 1e3 + seconds * 1e6) / 1e3;
-  return clampValue(sumMs, timeMs, MAX_TRACK_DURATION_MS);
+  const tickCount = Math.round((timeMs + seconds * 1000) * TICKS_PER_MS);
+  return clampValue(tickCount / TICKS_PER_MS, timeMs, MAX_TRACK_DURATION_MS);
 }

@@ -3,6 +3,9 @@ import {HapticTrackError} from './hapticTrack';
 
 export type JsonObject = Record<string, unknown>;
 
+/** Times within one tick count as equal. */
+export const TICKS_PER_MS = 100;
+
 const MAX_QUOTED_LENGTH = 40;
 
 export function isJsonObject(value: unknown): value is JsonObject {
@@ -65,24 +68,16 @@ export function sortByTime<Item extends {timeMs: number}>(
   if (isSortedByTime(items)) {
     return items;
   }
-  const orderedItems = sortByRoundedTime(items);
-  return isSortedByTime(orderedItems)
-    ? orderedItems
-    : orderedItems.sort((first, second) => first.timeMs - second.timeMs);
-}
-
-/**
- * Packs each time and index into one number, because a typed array sorts
- * natively. Without a JIT, a comparator takes several times as long.
- */
-function sortByRoundedTime<Item extends {timeMs: number}>(
-  items: Item[],
-): Item[] {
-  const keys = items.map(
-    (item, index) => Math.round(item.timeMs) * items.length + index,
-  );
-  const sortedKeys = new Float64Array(keys).sort();
-  return keys.map((_, index) => items[sortedKeys[index] % items.length]);
+  // Each key packs a time and an index, because a typed array sorts natively and a comparator
+  // takes seven times as long without a JIT. Keys are exact for 24 hours and a million items.
+  const itemCount = items.length;
+  const keys = new Float64Array(itemCount);
+  for (let index = 0; index < itemCount; index++) {
+    keys[index] =
+      Math.round(items[index].timeMs * TICKS_PER_MS) * itemCount + index;
+  }
+  keys.sort();
+  return items.map((_, index) => items[keys[index] % itemCount]);
 }
 
 export function getLastTimeMs(...sortedLists: {timeMs: number}[][]): number {
