@@ -4,7 +4,7 @@ const POSITION_INTERVAL_MS = 50;
 
 /**
  * A video view that plays silently on the (fake) timers. Before the view mounts, a test
- * may change `durationMs`, `textTracks`, `loadDelayMs` and `seekDelayMs`. The default
+ * may change `durationMs`, `textTracks` and `seekDelayMs`. The default
  * duration of 0 is a container that states none, so the item's own duration applies.
  */
 export function createFakeVideoPlayer() {
@@ -62,7 +62,7 @@ export function createFakeVideoPlayer() {
     useEffect(() => {
       player.mountCount += 1;
       setAnchor(0);
-      const loadTimer = setTimeout(reportLoad, player.loadDelayMs);
+      const loadTimer = setTimeout(reportLoad, 0);
       const positionTimer = setInterval(reportPosition, POSITION_INTERVAL_MS);
       return () => {
         clearTimeout(loadTimer);
@@ -81,7 +81,6 @@ export function createFakeVideoPlayer() {
     VideoView,
     durationMs: 0,
     textTracks: [],
-    loadDelayMs: 0,
     seekDelayMs: 10,
     mountCount: 0,
     getPositionMs,

@@ -36,8 +36,8 @@ function HaloRing({ring, level, size}: HaloRingProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [restingScale, peakScale] = ring.scales;
   const pulseStyle = useAnimatedStyle(() => {
-    const swell = isMotionReduced ? 0 : Math.sqrt(level.get());
-    const scale = restingScale + swell * (peakScale - restingScale);
+    const amplitude = isMotionReduced ? 0 : Math.sqrt(level.get());
+    const scale = restingScale + amplitude * (peakScale - restingScale);
     return {transform: [{scale: withTiming(scale, RING_ANIMATION)}]};
   });
   // Concentric with the artwork's corners at the ring's middle scale.
@@ -65,7 +65,7 @@ interface HaloArtworkProps {
   size: number;
 }
 
-/** The cover, or the item's waveform, inside rings that swell with the bass and the voice. */
+/** The cover, or the item's waveform, inside rings that scale with the bass and the voice. */
 export function HaloArtwork({
   session: {item, haptics, loudnessOverview},
   size,

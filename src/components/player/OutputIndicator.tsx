@@ -11,19 +11,19 @@ import type {PlaybackController} from '@/services/playback/PlaybackController';
 import {useTheme} from '@/theme/ThemeContext';
 import {radii, sizes, spacing} from '@/theme/tokens';
 
-interface OutputLook {
+interface OutputAppearance {
   name: string;
   icon: GlyphName;
   note?: string;
 }
 
-const OUTPUT_LOOKS = {
+const OUTPUT_APPEARANCES = {
   speaker: {name: 'Speaker', icon: 'volume-2', note: 'aloud'},
   headphones: {name: 'Headphones', icon: 'headphones'},
   bluetooth: {name: 'Bluetooth', icon: 'bluetooth'},
   muted: {name: 'Silent', icon: 'volume-x'},
   volumeZero: {name: 'Silent', icon: 'volume', note: 'volume 0'},
-} satisfies Record<string, OutputLook>;
+} satisfies Record<string, OutputAppearance>;
 
 /** Shows where the sound goes, and mutes it. It is filled while other people can hear the sound. */
 export function OutputIndicator({
@@ -37,7 +37,7 @@ export function OutputIndicator({
   const status = useStore(playback.state, state => state.status);
   const unmutedOutput = route.isVolumeZero ? 'volumeZero' : route.kind;
   const output = isMuted ? 'muted' : unmutedOutput;
-  const {name, icon, note}: OutputLook = OUTPUT_LOOKS[output];
+  const {name, icon, note}: OutputAppearance = OUTPUT_APPEARANCES[output];
   const label = note ? `Sound: ${name}, ${note}` : `Sound: ${name}`;
   const isAudibleToOthers = output === 'speaker' && status === 'playing';
   const contentColor = isAudibleToOthers ? 'background' : 'text';

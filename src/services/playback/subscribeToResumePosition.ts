@@ -6,7 +6,7 @@ const REPORT_INTERVAL_MS = 15_000;
 // An item that was left this close to either end opens at 0.
 const END_MARGIN_MS = 2000;
 
-/** Reports the position at which the item should open next time, whenever playback rests or is closed. */
+/** Reports the position at which the item should open next time: periodically, when not playing, and on unsubscription. */
 export function subscribeToResumePosition(
   {clock, state}: PlaybackController,
   listener: (positionMs: number) => void,
