@@ -39,9 +39,9 @@ export function describeFailure(
     case 'noAudio':
       return {
         summary: 'No sound',
-        title: `This ${kind === 'video' ? 'video' : 'file'} has no sound to feel.`,
+        title: `This ${kind === 'video' ? 'video' : 'file'} has no sound.`,
         nextStep:
-          'It has no audio track. Choose one that was recorded with sound.',
+          'There is nothing to feel. Choose one that was recorded with sound.',
       };
     case 'tooLong':
       return {
