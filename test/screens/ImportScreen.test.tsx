@@ -103,7 +103,7 @@ describe('during an analysis', () => {
 it.each([
   ['protected', 'Song.m4p', "This song is copy-protected and can't be felt."],
   ['unsupported', 'Notes.pdf', "Tunefelt can't read this file."],
-  ['noAudio', 'Clip.mp4', 'This video has no sound.'],
+  ['noAudio', 'Clip.mp4', 'This video has no sound to feel.'],
   ['tooLong', 'Opera.mp3', 'This song is too long.'],
   ['storage', 'Clip.mp4', "There isn't enough space on this phone."],
 ])('explains the failure %s', async (probeFailure, name, expected) => {

@@ -39,9 +39,9 @@ export function describeFailure(
     case 'noAudio':
       return {
         summary: 'No sound',
-        title: `This ${kind === 'video' ? 'video' : 'file'} has no sound.`,
+        title: `This ${kind === 'video' ? 'video' : 'file'} has no sound to feel.`,
         nextStep:
-          'There is nothing to feel. Choose one that was recorded with sound.',
+          'It has no audio track. Choose one that was recorded with sound.',
       };
     case 'tooLong':
       return {
