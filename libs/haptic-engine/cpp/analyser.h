@@ -43,7 +43,7 @@ class Analyser {
   // 0 to 99 while chunks arrive, and 100 once finishAnalysis has succeeded. Thread-safe.
   [[nodiscard]] int getProgressPercent() const { return progressPercent_; }
 
-  // Makes the running or next call return cancelled. Thread-safe.
+  // Makes the next call return cancelled. Thread-safe.
   void requestCancellation() { isCancellationRequested_ = true; }
 
  private:

@@ -13,6 +13,10 @@ constexpr std::size_t kSamplesPerMs = kAnalysisSampleRateHz / 1000;
 // Keeps the ratio finite after digital silence.
 constexpr float kMinEnergy = 1e-12f;
 
+// Every boundary in the 5 ms before a short click has the same energy after it. This extra weight
+// on the first millisecond selects the click's own.
+constexpr float kFirstMsBonus = 0.05f;
+
 }  // namespace
 
 // 1. Measure the energy of the first difference in each millisecond of the window's second half.
@@ -34,7 +38,7 @@ void AttackExtractor::extractFrame(std::span<const float> samples, AttackFeature
     const float* boundary = &cumulativeEnergies[kBeforeMs + index];
     const float before = (*boundary - *(boundary - kBeforeMs)) / kBeforeMs;
     const float after = (*(boundary + kAfterMs) - *boundary) / kAfterMs;
-    ratios[index] = after / (before + kMinEnergy);
+    ratios[index] = (after + kFirstMsBonus * energies_[kBeforeMs + index]) / (before + kMinEnergy);
   }
   const auto greatest = std::max_element(ratios.begin(), ratios.end());
   features.powerRatio.push_back(*greatest);

@@ -13,10 +13,9 @@ namespace {
 struct BeatMarkerParameters {
   // A transient closer than this to a beat plays that beat.
   int snapDistanceMs = 55;
-  // A beat counts only if at least minPlayedNeighbourCount of the beats within this many are
-  // played.
+  // A beat counts only if at least minPlayedCount of the beats within this many are played.
   std::size_t neighbourRadius = 4;
-  std::ptrdiff_t minPlayedNeighbourCount = 2;
+  std::ptrdiff_t minPlayedCount = 3;
   // An implied beat needs a pulse above chance, which is about 0.07. A single line implies beats
   // only with a strong pulse, since a tap within its note feels like another note.
   float minEnsembleClarity = 0.08f;
@@ -98,10 +97,12 @@ std::vector<Transient> markBeats(std::vector<Transient> transients, const Rhythm
         countPlayedBeats(earlier.last(std::min(earlier.size(), kParameters.neighbourRadius)));
     const auto laterCount =
         countPlayedBeats(later.first(std::min(later.size(), kParameters.neighbourRadius)));
-    if (!isInMusic(frame) || earlierCount + laterCount < kParameters.minPlayedNeighbourCount) {
+    const bool isPlayed = playingTransients[index] != nullptr;
+    const auto playedCount = earlierCount + laterCount + (isPlayed ? 1 : 0);
+    if (!isInMusic(frame) || playedCount < kParameters.minPlayedCount) {
       continue;
     }
-    if (playingTransients[index] != nullptr) {
+    if (isPlayed) {
       playingTransients[index]->type = TransientType::beat;
       continue;
     }

@@ -25,8 +25,11 @@ struct TempoParameters {
   std::array<float, 4> tripleMultiples = {1, 2, 3, 6};
   // Triple metre is rarer, and its shorter lags lose less to the window.
   float tripleWeight = 0.92f;
+  // A period at which nothing repeats, as when every other beat is silent, keeps this share of its
+  // metre's correlation. Its own correlation restores the rest.
+  float unplayedShare = 0.5f;
   // Listeners prefer the metrical level nearest this tempo.
-  float preferredBpm = 120;
+  float preferredBpm = 125;
   float preferenceWidthOctaves = 0.7f;
   // Salience that a tempo change costs: per candidate step for a drift, and at most for a jump.
   float stepPenalty = 0.03f;
@@ -75,16 +78,20 @@ class Autocorrelator {
   std::array<float, kParameters.windowSize> power_{};
 };
 
+float interpolateLag(std::span<const float> autocorrelation, float lag) {
+  const auto index = static_cast<std::size_t>(lag);
+  if (index + 1 >= autocorrelation.size()) {
+    return 0;
+  }
+  const float slope = autocorrelation[index + 1] - autocorrelation[index];
+  return autocorrelation[index] + slope * (lag - static_cast<float>(index));
+}
+
 float averageMultiples(std::span<const float> autocorrelation, float period,
                        std::span<const float> multiples) {
   float sum = 0;
   for (const float multiple : multiples) {
-    const float lag = multiple * period;
-    const auto index = static_cast<std::size_t>(lag);
-    if (index + 1 < autocorrelation.size()) {
-      const float slope = autocorrelation[index + 1] - autocorrelation[index];
-      sum += autocorrelation[index] + slope * (lag - static_cast<float>(index));
-    }
+    sum += interpolateLag(autocorrelation, multiple * period);
   }
   return sum / static_cast<float>(multiples.size());
 }
@@ -92,7 +99,9 @@ float averageMultiples(std::span<const float> autocorrelation, float period,
 float computeClarity(std::span<const float> autocorrelation, float period) {
   const float duple = averageMultiples(autocorrelation, period, kParameters.dupleMultiples);
   const float triple = averageMultiples(autocorrelation, period, kParameters.tripleMultiples);
-  const float correlation = std::max({duple, kParameters.tripleWeight * triple, 0.0f});
+  const float metre = std::max({duple, kParameters.tripleWeight * triple, 0.0f});
+  const float ownLag = std::max(interpolateLag(autocorrelation, period), 0.0f);
+  const float correlation = std::min(metre, kParameters.unplayedShare * metre + ownLag);
   return autocorrelation[0] > 0 ? correlation / autocorrelation[0] : 0;
 }
 

@@ -21,6 +21,8 @@ struct DrumParameters {
   // A stronger attack nearby masks the candidate, or causes it.
   float maskingWeight = -2.2f;
   OffsetRange maskingRange{-8, 8};
+  // An attack after silence has more flux than this, but masks no more.
+  float maxMaskingFlux = 9;
   // Level relative to the loudest sound nearby. Breaths and finger noise are faint.
   float levelWeight = 0.7f;
   OffsetRange attackRange{0, 1};
@@ -57,8 +59,9 @@ float computeAttackToPeakRatio(const Measurements& measurements, std::size_t fra
 float weighCues(const Measurements& measurements, std::size_t frame) {
   const WidebandFeatures& wideband = measurements.wideband;
   const float flux = std::log2(wideband.percussiveFlux[frame] + kParameters.fluxOffset);
-  const float masking =
-      std::sqrt(getMaximumAround(wideband.percussiveFlux, frame, kParameters.maskingRange));
+  const float maskingFlux =
+      getMaximumAround(wideband.percussiveFlux, frame, kParameters.maskingRange);
+  const float masking = std::sqrt(std::min(maskingFlux, kParameters.maxMaskingFlux));
   const float level = std::log2(computeAttackToPeakRatio(measurements, frame));
   const float decay = getMaximumAround(wideband.trebleLevel, frame, kParameters.attackRange) -
                       getValueAtOffset(wideband.trebleLevel, frame, kParameters.decayOffset);

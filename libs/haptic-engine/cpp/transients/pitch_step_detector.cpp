@@ -15,6 +15,9 @@ struct PitchStepParameters {
   // The frames between the windows hold the glide from one note to the next.
   std::size_t gapRadius = 2;
   float minStepCents = 70;
+  // At least this share of the step lies within jumpRadius frames, unlike in a steady glide.
+  float minJumpShare = 0.45f;
+  int jumpRadius = 3;
   // An exact octave is more often a tracking error than a legato step.
   float octaveToleranceCents = 60;
   // The step exceeds the windows' summed standard deviations, plus this offset, by minScore.
@@ -51,28 +54,14 @@ class PitchWindow {
   double squareSum_ = 0;
 };
 
-float scoreStep(const PitchWindow& before, const PitchWindow& after) {
-  if (!before.isVoiced() || !after.isVoiced()) {
-    return 0;
-  }
-  const double stepCents = std::abs(after.getMean() - before.getMean());
-  if (stepCents < kParameters.minStepCents ||
-      std::abs(stepCents - 1200) < kParameters.octaveToleranceCents) {
-    return 0;
-  }
-  const double deviationCents = before.getDeviation() + after.getDeviation();
-  return static_cast<float>(stepCents / (deviationCents + kParameters.deviationOffsetCents));
-}
+struct StepSeries {
+  FrameSeries sizeCents;
+  FrameSeries score;
+};
 
-}  // namespace
-
-// 1. Slide one window before each frame and one after it along the melody.
-// 2. Score the difference of their mean pitches against the spread within them.
-// 3. Keep the peaks of the score at which the new note is audible.
-std::vector<std::size_t> detectPitchSteps(const Measurements& measurements) {
-  const FrameSeries& cents = measurements.pitchCents;
+StepSeries measureSteps(const FrameSeries& cents) {
   const std::size_t reach = kParameters.gapRadius + kParameters.windowSize;
-  FrameSeries scores(cents.size());
+  StepSeries steps{.sizeCents = FrameSeries(cents.size()), .score = FrameSeries(cents.size())};
   PitchWindow before;
   PitchWindow after;
   for (std::size_t newest = 0; newest < cents.size(); ++newest) {
@@ -83,21 +72,44 @@ std::vector<std::size_t> detectPitchSteps(const Measurements& measurements) {
     after.removePitch(getEarlierPitch(kParameters.windowSize));
     before.addPitch(getEarlierPitch(reach + kParameters.gapRadius));
     before.removePitch(getEarlierPitch(2 * reach));
-    if (newest >= reach) {
-      scores[newest + 1 - reach] = scoreStep(before, after);
-    }
-  }
-
-  std::vector<std::size_t> steps;
-  for (const std::size_t frame : findPeaks(scores, kParameters.peakRadius)) {
-    const float sustainPower =
-        getValueAtOffset(measurements.wideband.power, frame, kParameters.sustainOffset);
-    if (scores[frame] > kParameters.minScore &&
-        sustainPower > kParameters.minSustainToPeakRatio * measurements.peakPower[frame]) {
-      steps.push_back(frame);
+    if (before.isVoiced() && after.isVoiced()) {
+      const std::size_t frame = newest + 1 - reach;
+      const auto deviationCents = static_cast<float>(before.getDeviation() + after.getDeviation());
+      steps.sizeCents[frame] = static_cast<float>(std::abs(after.getMean() - before.getMean()));
+      steps.score[frame] =
+          steps.sizeCents[frame] / (deviationCents + kParameters.deviationOffsetCents);
     }
   }
   return steps;
+}
+
+bool startsNewNote(const Measurements& measurements, std::size_t frame, float stepCents) {
+  const FrameSeries& cents = measurements.pitchCents;
+  const float jumpCents = std::abs(getValueAtOffset(cents, frame, kParameters.jumpRadius) -
+                                   getValueAtOffset(cents, frame, -kParameters.jumpRadius));
+  const float sustainPower =
+      getValueAtOffset(measurements.wideband.power, frame, kParameters.sustainOffset);
+  return stepCents > kParameters.minStepCents &&
+         std::abs(stepCents - 1200) > kParameters.octaveToleranceCents &&
+         jumpCents > kParameters.minJumpShare * stepCents &&
+         sustainPower > kParameters.minSustainToPeakRatio * measurements.peakPower[frame];
+}
+
+}  // namespace
+
+// 1. Slide one window before each frame and one after it along the melody.
+// 2. Score the difference of their mean pitches against the spread within them.
+// 3. Keep the peaks of the score at which an audible new note starts.
+std::vector<std::size_t> detectPitchSteps(const Measurements& measurements) {
+  const StepSeries steps = measureSteps(measurements.pitchCents);
+  std::vector<std::size_t> frames;
+  for (const std::size_t frame : findPeaks(steps.score, kParameters.peakRadius)) {
+    if (steps.score[frame] > kParameters.minScore &&
+        startsNewNote(measurements, frame, steps.sizeCents[frame])) {
+      frames.push_back(frame);
+    }
+  }
+  return frames;
 }
 
 }  // namespace tunefelt
