@@ -41,9 +41,9 @@ void designKernel(double fraction, double samplesPerPeriod, std::span<float> ker
 }
 
 float applyKernel(const float* samples, const float* kernel, std::size_t tapCount) {
-  Float4 firstSum{};
-  Float4 secondSum{};
-  for (std::size_t tap = 0; tap < tapCount; tap += kTapsPerIteration) {
+  Float4 firstSum = loadFloat4(samples) * loadFloat4(kernel);
+  Float4 secondSum = loadFloat4(samples + kLaneCount) * loadFloat4(kernel + kLaneCount);
+  for (std::size_t tap = kTapsPerIteration; tap < tapCount; tap += kTapsPerIteration) {
     firstSum += loadFloat4(samples + tap) * loadFloat4(kernel + tap);
     secondSum += loadFloat4(samples + tap + kLaneCount) * loadFloat4(kernel + tap + kLaneCount);
   }

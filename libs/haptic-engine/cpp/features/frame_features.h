@@ -46,15 +46,16 @@ struct NarrowbandFeatures {
   FrameSeries addedPower;
 };
 
-// The steepest rise of the waveform's envelope in each frame.
+// From the envelope of the waveform's first difference, which emphasises the treble.
 struct AttackFeatures {
-  // Power after the rise, divided by the power before it.
+  FrameSeries differenceEnergy;
+  // Power after the frame's steepest rise, divided by the power before it.
   FrameSeries powerRatio;
   // Time of the rise, relative to the frame's time.
   std::vector<std::int8_t> offsetMs;
 };
 
-// What the streaming pass keeps of the mono signal, about 50 bytes per frame.
+// What the streaming pass keeps of the mono signal, about 60 bytes per frame.
 struct FrameFeatures {
   WidebandFeatures wideband;
   NarrowbandFeatures narrowband;

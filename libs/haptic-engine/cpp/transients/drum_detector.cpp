@@ -4,6 +4,7 @@
 #include <cmath>
 
 #include "dsp/moving_statistics.h"
+#include "transients/steady_sound.h"
 
 namespace tunefelt {
 namespace {
@@ -38,7 +39,7 @@ struct DrumParameters {
   std::size_t suppressionRadius = 4;
   // A note that stops abruptly spreads over the spectrum too, but its power falls by more than
   // 8 dB from releaseRadius frames before to as many after.
-  int releaseRadius = 2;
+  int releaseRadius = 3;
   float maxReleasePowerRatio = 0.16f;
   // An impact is within 3 dB of the loudest sound nearby, unlike a consonant.
   float minImpactToPeakRatio = 0.5f;
@@ -78,15 +79,20 @@ float weighCues(const Measurements& measurements, std::size_t frame) {
 
 // 1. Take the peaks of the percussive flux as candidates, except for the releases of notes.
 // 2. Weigh each candidate's cues.
-// 3. Keep those with positive evidence that no stronger neighbour suppresses.
+// 3. Keep those with positive evidence, outside steady sounds, that no stronger neighbour
+// suppresses.
 std::vector<std::size_t> detectDrumHits(const Measurements& measurements) {
   const FrameSeries& flux = measurements.wideband.percussiveFlux;
   FrameSeries evidence(flux.size());
   for (const std::size_t frame : findPeaks(flux, kParameters.candidateRadius)) {
     const float baseline = getMeanAround(flux, frame, kParameters.baselineRange);
-    if (flux[frame] > kParameters.minFluxRatio * baseline &&
-        !isRelease(measurements.wideband.power, frame)) {
-      evidence[frame] = weighCues(measurements, frame);
+    if (flux[frame] <= kParameters.minFluxRatio * baseline ||
+        isRelease(measurements.wideband.power, frame)) {
+      continue;
+    }
+    const float logOdds = weighCues(measurements, frame);
+    if (logOdds > 0 && !isWithinSteadySound(measurements, frame)) {
+      evidence[frame] = logOdds;
     }
   }
   return findPeaks(evidence, kParameters.suppressionRadius);

@@ -1,6 +1,7 @@
 #include "transients/note_detector.h"
 
 #include "dsp/moving_statistics.h"
+#include "transients/steady_sound.h"
 
 namespace tunefelt {
 namespace {
@@ -10,6 +11,8 @@ struct NoteParameters {
   std::size_t peakRadius = 6;
   // A peak exceeds the mean flux around it by this much.
   float minExcessFlux = 0.13f;
+  // Within a steady sound it must exceed what a vibrato of a semitone causes.
+  float minSteadyExcessFlux = 0.5f;
   OffsetRange baselineRange{-10, 10};
   // The power in sustainRange is at most 23 dB below the loudest sound nearby, unlike a breath, and
   // at most 12 dB below the power in precedingRange, unlike the release of a note.
@@ -43,7 +46,9 @@ std::vector<std::size_t> detectNoteOnsets(const Measurements& measurements) {
   std::vector<std::size_t> onsets;
   for (const std::size_t frame : findPeaks(flux, kParameters.peakRadius)) {
     const float excessFlux = flux[frame] - getMeanAround(flux, frame, kParameters.baselineRange);
-    if (excessFlux > kParameters.minExcessFlux && startsSustainedSound(measurements, frame)) {
+    if (excessFlux > kParameters.minExcessFlux && startsSustainedSound(measurements, frame) &&
+        (excessFlux > kParameters.minSteadyExcessFlux ||
+         !isWithinSteadySound(measurements, frame))) {
       onsets.push_back(frame);
     }
   }

@@ -9,7 +9,7 @@ namespace {
 
 TEST(TapBehaviourTest, AHeldNoteGivesOneTapWithOrWithoutVibrato) {
   for (const double pitchHz : {110, 440}) {
-    for (const int harmonicCount : {1, 8}) {
+    for (const int harmonicCount : {1, 16}) {
       for (const double vibratoCents : {0, 50, 100}) {
         const Signal note = createTone({.frequencyHz = pitchHz,
                                         .duration = 2,
@@ -32,6 +32,19 @@ TEST(TapBehaviourTest, ALowToneThatFillsTheItemGivesOneTap) {
     EXPECT_TRUE(areTimesNear(getTransientTimes(analyseSignal(tone)), {0}, 0.03))
         << frequencyHz << " Hz";
   }
+}
+
+TEST(TapBehaviourTest, ASawtoothBassGivesOneTap) {
+  const Signal note = createTone({.frequencyHz = 55, .harmonicCount = 140});
+
+  EXPECT_TRUE(areTimesNear(getTransientTimes(analyseSignal(note)), {0}, 0.03));
+}
+
+TEST(TapBehaviourTest, NoiseUnderAHeldToneAddsNoTaps) {
+  const Signal signal =
+      addSounds(createNoise(3, 0.04), createTone({.frequencyHz = 60, .duration = 3}));
+
+  EXPECT_TRUE(areTimesNear(getTransientTimes(analyseSignal(signal)), {0}, 0.03));
 }
 
 TEST(TapBehaviourTest, EachNoteOfAScaleGivesOneTap) {
