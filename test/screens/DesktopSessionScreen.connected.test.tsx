@@ -4,7 +4,10 @@ import {setUpDesktopSession} from '../support/setUpDesktopSession';
 
 const desktop = setUpDesktopSession();
 
-beforeEach(() => desktop.startPlaying());
+beforeEach(async () => {
+  await desktop.openScreen();
+  await desktop.startPlaying();
+});
 
 const isVibrating = () => desktop.platform.hapticEngine.isVibrating();
 

@@ -1,7 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {DesktopSessionScreen} from '@/screens/DesktopSessionScreen';
 import {createFakePlatform} from '../fakes/createFakePlatform';
-import {pressControl, renderApp} from '../support/renderApp';
+import {pressControl} from '../support/renderApp';
+import {renderScreen} from '../support/renderScreen';
 import {setUpDesktopSession} from '../support/setUpDesktopSession';
 
 const SCAN_PROMPT = 'Scan the code on your computer';
@@ -67,13 +69,9 @@ describe('scanning', () => {
   });
 
   it('does not ask for the camera on a phone without haptics', async () => {
-    const platform = await renderApp(
-      createFakePlatform({supportsHaptics: false}),
-    );
-    await pressControl('Look around anyway');
+    const platform = createFakePlatform({supportsHaptics: false});
 
-    await pressControl('Web', 'tab');
-    await pressControl('Desktop session');
+    await renderScreen(DesktopSessionScreen, platform);
 
     expect(screen.getByText(/Join the session with a phone/)).toBeOnTheScreen();
     expect(platform.desktopPairing.requestCameraAccess).not.toHaveBeenCalled();

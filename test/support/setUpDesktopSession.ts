@@ -1,10 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {formatLocalAddress} from '@/formats/localAddress';
 import {formatPairingPayload} from '@/formats/pairingPayload';
+import {DesktopSessionScreen} from '@/screens/DesktopSessionScreen';
 import {createFakePlatform} from '../fakes/createFakePlatform';
 import {startFakeDesktopHost} from '../fakes/startFakeDesktopHost';
 import {flushSockets} from './flushSockets';
-import {advanceTime, pressControl, renderApp} from './renderApp';
+import {advanceTime, pressControl} from './renderApp';
+import {renderScreen} from './renderScreen';
 
 const TIME_STEP_MS = 1000;
 
@@ -40,10 +42,8 @@ export function setUpDesktopSession() {
     }
   }
 
-  async function openScreen() {
-    await renderApp(desktop.platform);
-    await pressControl('Web', 'tab');
-    await pressControl('Desktop session');
+  function openScreen() {
+    return renderScreen(DesktopSessionScreen, desktop.platform);
   }
 
   async function scanText(text = formatPairingPayload(desktop.host.pairing)) {
@@ -61,14 +61,13 @@ export function setUpDesktopSession() {
     await advanceSession();
   }
 
-  /** Pairs by QR code and plays media on the computer for a second. */
+  /** Pairs by QR code and starts playback on the computer. */
   async function startPlaying() {
-    await openScreen();
     await scanText();
     desktop.host.loadMedia();
     desktop.host.play();
     await advanceSession();
-    await advanceSession(1000);
+    await advanceSession(250);
   }
 
   return desktop;
