@@ -74,7 +74,10 @@ export class DesktopClient {
   suspend(): void {
     const session = this.session.getState();
     if (session.state !== 'idle' && (this.connection || this.reconnectTimer)) {
-      this.playback.pauseVibration();
+      // iOS's local-network prompt also suspends the app, before the first pairing.
+      if (this.hasPaired) {
+        this.playback.pauseVibration();
+      }
       this.closeConnection({state: 'connecting', target: session.target});
       this.isSuspended = true;
     }

@@ -13,7 +13,7 @@ export interface RemoteMedia {
 export interface RemotePlaybackState {
   media: RemoteMedia | null;
   isPlaying: boolean;
-  /** The app was left during playback, so vibration waits for the user. */
+  /** The app left the foreground, so vibration waits for the user. */
   isVibrationPaused: boolean;
 }
 
@@ -52,9 +52,7 @@ export class RemotePlayback {
   }
 
   pauseVibration(): void {
-    if (this.store.getState().isPlaying) {
-      this.store.setState({isVibrationPaused: true});
-    }
+    this.store.setState({isVibrationPaused: true});
   }
 
   resumeVibration(): void {

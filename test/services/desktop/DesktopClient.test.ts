@@ -225,6 +225,39 @@ describe('returning to the foreground', () => {
     expect(getSession().state).toBe('connected');
   });
 
+  it('keeps vibration paused when the app was left during a reconnect', async () => {
+    host.loadMedia();
+    host.play();
+    await connectToHost();
+    host.closeSockets();
+    await advanceSession();
+    client.suspend();
+    host.recover();
+
+    client.resume();
+    await advanceSession();
+
+    expect(getPlayback()).toMatchObject({
+      isPlaying: true,
+      isVibrationPaused: true,
+    });
+  });
+
+  it("does not pause vibration for iOS's prompt before pairing", async () => {
+    host.loadMedia();
+    host.play();
+    await client.connect(host.pairing);
+    client.suspend();
+
+    client.resume();
+    await advanceSession();
+
+    expect(getPlayback()).toMatchObject({
+      isPlaying: true,
+      isVibrationPaused: false,
+    });
+  });
+
   it("retries a connection that failed during iOS's prompt", async () => {
     host.closeSockets();
     await connectToHost();
