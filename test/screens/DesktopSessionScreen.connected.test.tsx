@@ -50,6 +50,19 @@ it('keeps the screen awake while the computer is paused', async () => {
   expect(desktop.platform.setKeepAwake).toHaveBeenLastCalledWith(true);
 });
 
+it('keeps the screen awake while reconnecting', async () => {
+  desktop.host.closeSockets();
+  await desktop.advanceSession();
+
+  expect(desktop.platform.setKeepAwake).toHaveBeenLastCalledWith(true);
+});
+
+it('lets the screen lock after Disconnect', async () => {
+  await pressControl('Disconnect');
+
+  expect(desktop.platform.setKeepAwake).toHaveBeenLastCalledWith(false);
+});
+
 it('stops vibrating on Disconnect', async () => {
   await pressControl('Disconnect');
 
@@ -90,8 +103,8 @@ it('waits for "Resume vibration" after the app returns', async () => {
 it('also resumes when Play is pressed on the computer', async () => {
   await leaveAndReturn();
 
-  desktop.host.play(20000);
-  await desktop.advanceSession(1500);
+  desktop.host.play(2000);
+  await desktop.advanceSession(500);
 
   expect(isVibrating()).toBe(true);
 });

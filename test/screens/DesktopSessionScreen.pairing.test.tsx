@@ -61,11 +61,21 @@ describe('scanning', () => {
     const {networkState} = desktop.platform;
     networkState.setState({isOnLocalNetwork: false});
     await desktop.openScreen();
-    expect(screen.getByText("You're not on Wi-Fi")).toBeOnTheScreen();
+    expect(screen.getByText('Are you on Wi-Fi?')).toBeOnTheScreen();
 
     await act(() => networkState.setState({isOnLocalNetwork: true}));
 
     expect(screen.getByText(SCAN_PROMPT)).toBeOnTheScreen();
+  });
+
+  it('pairs on Wi-Fi that the phone reports as mobile data', async () => {
+    desktop.platform.networkState.setState({isOnLocalNetwork: false});
+    await desktop.openScreen();
+
+    await pressControl('Continue');
+    await desktop.scanText();
+
+    expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 
   it('does not ask for the camera on a phone without haptics', async () => {
@@ -102,6 +112,26 @@ describe('typing', () => {
 
     expect(screen.getByText(/Type the address exactly/)).toBeOnTheScreen();
     expect(desktop.platform.desktopPairing.sockets).toEqual([]);
+  });
+
+  describe('"Scan again" after a typed pairing', () => {
+    beforeEach(async () => {
+      await desktop.typePairing();
+      desktop.host.closeSockets();
+      await desktop.advanceSession();
+      await pressControl('Scan again');
+    });
+
+    it('opens the scanner', () => {
+      expect(screen.getByText(SCAN_PROMPT)).toBeOnTheScreen();
+    });
+
+    it('keeps the address and clears the used code', async () => {
+      await pressControl('Type the code instead');
+
+      expect(screen.getByLabelText('Address')).toHaveDisplayValue(/^127/);
+      expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue('');
+    });
   });
 
   it("returns to the scanner with Android's back button", async () => {

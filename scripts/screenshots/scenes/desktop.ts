@@ -128,7 +128,7 @@ export const scenes: Scene[] = [
     runScene: async ({page, captureScreen}) => {
       await openDesktopSession(page);
       await captureScreen('desktop-no-wifi');
-      await pressControl(page, 'Continue anyway');
+      await pressControl(page, 'Continue');
       await captureScreen('desktop-no-camera');
       await pressControl(page, 'Where is the code?');
       await captureScreen('desktop-help');

@@ -4,8 +4,6 @@ import {MixCard} from '@/components/haptics/MixCard';
 import {PillButton} from '@/components/ui/PillButton';
 import {TintBackdrop} from '@/components/ui/TintBackdrop';
 import {useHapticPlayback} from '@/hooks/haptics/useHapticPlayback';
-import {useKeepAwake} from '@/hooks/useKeepAwake';
-import {useSetting} from '@/hooks/useSetting';
 import type {RemotePlaybackState} from '@/services/desktop/RemotePlayback';
 import {DesktopLayout} from './DesktopLayout';
 import {LinkStatus} from './LinkStatus';
@@ -43,7 +41,6 @@ export function ConnectedView({
 }: ConnectedViewProps): ReactElement {
   const {playback} = client;
   const playbackState = useStore(playback.store);
-  const [keepAwake] = useSetting('keepAwake');
   const haptics = useHapticPlayback({
     timeline: playbackState.media?.timeline ?? null,
     clock: playback.clock,
@@ -52,8 +49,6 @@ export function ConnectedView({
     // The sound plays on the computer.
     followsOutputRoute: false,
   });
-  // Nobody touches the phone while a film is paused, and a locked phone leaves the session.
-  useKeepAwake(keepAwake);
 
   return (
     <DesktopLayout

@@ -42,7 +42,7 @@ export function ManualEntryView({
   useBackButton(!cameraProblem, returnToScanner);
 
   function revealFields(): void {
-    if (focusedField) {
+    if (focusedField || form.codeError) {
       scrollRef.current?.scrollToEnd();
     }
   }

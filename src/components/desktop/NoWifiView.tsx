@@ -8,11 +8,13 @@ import {DesktopLayout} from './DesktopLayout';
 export function NoWifiView({onDismiss}: {onDismiss(): void}): ReactElement {
   return (
     <DesktopLayout
-      footer={<PillButton label="Continue anyway" onPress={onDismiss} />}>
+      footer={
+        <PillButton variant="accent" label="Continue" onPress={onDismiss} />
+      }>
       <StatusMessage
         illustration={<IconBadge icon="wifi-off" />}
-        title="You're not on Wi-Fi"
-        description="Join the same Wi-Fi as your computer. It doesn't need internet. If your computer uses this phone's hotspot, you can continue."
+        title="Are you on Wi-Fi?"
+        description="Join the same Wi-Fi as your computer. If that Wi-Fi has no internet, or is this phone's hotspot, tap Continue."
       />
     </DesktopLayout>
   );

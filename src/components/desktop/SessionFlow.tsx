@@ -3,9 +3,13 @@ import {useStore} from 'zustand';
 import {useCameraAccess} from '@/hooks/desktop/useCameraAccess';
 import {useDesktopClient} from '@/hooks/desktop/useDesktopClient';
 import {usePairingForm} from '@/hooks/desktop/usePairingForm';
+import {useKeepAwake} from '@/hooks/useKeepAwake';
 import {useSetting} from '@/hooks/useSetting';
 import {usePlatform} from '@/platform/PlatformContext';
-import {getMistypedCode} from '@/services/desktop/desktopSession';
+import {
+  getMistypedCode,
+  isSessionActive,
+} from '@/services/desktop/desktopSession';
 import {ClosedView} from './ClosedView';
 import {ConnectedView} from './ConnectedView';
 import {ConnectingView} from './ConnectingView';
@@ -19,12 +23,14 @@ export function SessionFlow(): ReactElement {
   const client = useDesktopClient();
   const session = useStore(client.session);
   const camera = useCameraAccess();
-  const mistypedCode = getMistypedCode(session);
-  const form = usePairingForm(mistypedCode, target => client.connect(target));
+  const form = usePairingForm(session, target => client.connect(target));
   const {isOnLocalNetwork} = useStore(usePlatform().networkState);
   const [isWifiNoticeDismissed, setIsWifiNoticeDismissed] = useState(false);
   const [defaultMix] = useSetting('defaultMix');
   const [mix, setMix] = useState(defaultMix);
+  const [keepAwake] = useSetting('keepAwake');
+  // Nobody touches the phone during a pause or a reconnect, and a locked phone leaves the session.
+  useKeepAwake(keepAwake && isSessionActive(session));
 
   const pairingView =
     isOnLocalNetwork || isWifiNoticeDismissed ? (
@@ -56,7 +62,7 @@ export function SessionFlow(): ReactElement {
     case 'closed':
       return <ClosedView client={client} session={session} />;
     case 'failed':
-      return mistypedCode ? (
+      return getMistypedCode(session) ? (
         pairingView
       ) : (
         <FailedView client={client} session={session} />

@@ -17,7 +17,7 @@ const FAILURE_CONTENTS: Record<SessionFailure, FailureContent> = {
     icon: 'monitor',
     title: "Can't find your computer",
     description:
-      'Check that Tunefelt Desktop is running and that both use the same Wi-Fi. If the Wi-Fi has no internet, turn off mobile data.',
+      'Check that Tunefelt Desktop is running and that both use the same Wi-Fi.',
     actions: ['retry', 'pairAgain'],
   },
   localNetworkDenied: {

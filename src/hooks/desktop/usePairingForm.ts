@@ -1,7 +1,11 @@
 import {useState} from 'react';
 import {parseLocalAddress} from '@/formats/localAddress';
 import {PAIRING_CODE_LENGTH, pairingCodeSchema} from '@/formats/pairingPayload';
-import type {PairingTarget} from '@/services/desktop/desktopSession';
+import {
+  getMistypedCode,
+  type DesktopSession,
+  type PairingTarget,
+} from '@/services/desktop/desktopSession';
 
 const ADDRESS_ERROR =
   'Type the address exactly as your computer shows it, like 192.168.1.24.';
@@ -24,7 +28,7 @@ export interface PairingForm {
 
 /** Call it above the form's view, so that typed text survives a failed connection. */
 export function usePairingForm(
-  mistypedCode: string | null,
+  session: DesktopSession,
   onSubmit: (target: PairingTarget) => void,
 ): PairingForm {
   const [isPreferred, setIsPreferred] = useState(false);
@@ -33,6 +37,12 @@ export function usePairingForm(
   const [pairingCode, setPairingCode] = useState('');
   const isComplete =
     addressText !== '' && pairingCodeSchema.safeParse(pairingCode).success;
+
+  // A restarted host has the same address and a new code.
+  if (session.state === 'connected' && pairingCode !== '') {
+    setPairingCode('');
+    setIsPreferred(false);
+  }
 
   function submitForm(): void {
     const address = parseLocalAddress(addressText);
@@ -49,7 +59,8 @@ export function usePairingForm(
     addressError:
       addressText === invalidAddressText ? ADDRESS_ERROR : undefined,
     pairingCode,
-    codeError: pairingCode === mistypedCode ? CODE_ERROR : undefined,
+    codeError:
+      pairingCode === getMistypedCode(session) ? CODE_ERROR : undefined,
     hasText: addressText !== '' || pairingCode !== '',
     isComplete,
     setIsPreferred,

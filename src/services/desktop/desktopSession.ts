@@ -31,6 +31,13 @@ export function getTargetName({hostName, address}: PairingTarget): string {
   return hostName ?? formatLocalAddress(address);
 }
 
+/** Whether the phone has a connection or is trying to open one. */
+export function isSessionActive(session: DesktopSession): boolean {
+  return session.state === 'lost'
+    ? session.reconnectNumber !== null
+    : session.state === 'connecting' || session.state === 'connected';
+}
+
 /** Returns the typed code that the host refused, which the form shows beside its field. */
 export function getMistypedCode(session: DesktopSession): string | null {
   return session.state === 'failed' &&
