@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {useCaptionTrack} from '../hooks/useCaptionTrack';
 import {useControlConnection} from '../hooks/useControlConnection';
@@ -18,6 +18,8 @@ import {Welcome} from './Welcome';
 
 export function DesktopPage({loader}: {loader: MediaLoader}): ReactElement {
   const {media, cues, task, errorMessage} = useStore(loader.store);
+  // During an analysis the previous media stays mounted, so that Cancel returns to its position.
+  const activeMedia = task ? null : media;
   const [video, setVideo] = useState<HTMLVideoElement | null>(null);
   const connection = useControlConnection();
   const isDraggingFiles = useFileDrop(files => loader.openFiles(files));
@@ -25,10 +27,16 @@ export function DesktopPage({loader}: {loader: MediaLoader}): ReactElement {
   useCaptionTrack(video, cues, media?.kind === 'audio' ? 1 : 'auto');
   usePhoneSync({
     socket: connection.state === 'connected' ? connection.socket : null,
-    title: (media ?? task)?.title ?? null,
-    analysisBytes: media?.analysisBytes ?? null,
-    video,
+    title: (task ?? media)?.title ?? null,
+    analysisBytes: activeMedia?.analysisBytes ?? null,
+    video: activeMedia && video,
   });
+
+  useEffect(() => {
+    if (!activeMedia) {
+      video?.pause();
+    }
+  }, [activeMedia, video]);
 
   function startPlayback(): void {
     // Focus gives the space bar and the arrow keys to the browser's controls.
@@ -65,6 +73,7 @@ export function DesktopPage({loader}: {loader: MediaLoader}): ReactElement {
             <MediaPlayer
               key={media.mediaUrl}
               media={media}
+              isInert={!activeMedia}
               videoRef={setVideo}
               onPlayRequest={startPlayback}
               onError={message => loader.setError(message)}
@@ -78,15 +87,15 @@ export function DesktopPage({loader}: {loader: MediaLoader}): ReactElement {
           )}
           {!media && !task && <Welcome loader={loader} />}
         </div>
-        {media && (
+        {activeMedia && (
           <MediaToolbar
             loader={loader}
-            media={media}
+            media={activeMedia}
             hasCaptions={cues !== null}
           />
         )}
-        {media && video && (
-          <TimelineGraph source={media.analysisFile} video={video} />
+        {activeMedia && video && (
+          <TimelineGraph source={activeMedia.analysisFile} video={video} />
         )}
       </main>
       <PairingPanel connection={connection} />

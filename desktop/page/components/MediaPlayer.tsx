@@ -4,6 +4,8 @@ import {Artwork} from './Artwork';
 
 interface MediaPlayerProps {
   media: PreparedMedia;
+  /** Takes no focus or key presses. */
+  isInert: boolean;
   videoRef: Ref<HTMLVideoElement>;
   onPlayRequest(): void;
   onError(message: string): void;
@@ -12,6 +14,7 @@ interface MediaPlayerProps {
 /** The browser's own controls supply seeking, volume, speed, captions and full screen. */
 export function MediaPlayer({
   media,
+  isInert,
   videoRef,
   onPlayRequest,
   onError,
@@ -26,6 +29,7 @@ export function MediaPlayer({
         aria-label={media.title}
         className={isVideo ? 'has-picture' : 'sound-only'}
         src={media.mediaUrl}
+        inert={isInert}
         controls
         controlsList="nodownload"
         disableRemotePlayback
@@ -44,7 +48,7 @@ export function MediaPlayer({
           onError('This browser can’t play this file. Try another browser.')
         }
       />
-      {isPaused && (
+      {isPaused && !isInert && (
         <button
           type="button"
           aria-label="Play"

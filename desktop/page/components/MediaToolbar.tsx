@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {CAPTION_EXTENSIONS, type MediaLoader} from '../media/MediaLoader';
+import type {MediaLoader} from '../media/MediaLoader';
 import type {PreparedMedia} from '../media/prepareMedia';
 import {FileButton} from './FileButton';
 import {SaveTrackButton} from './SaveTrackButton';
@@ -24,7 +24,7 @@ export function MediaToolbar({
       <FileButton
         label={hasCaptions ? 'Change captions' : 'Add captions'}
         icon="message-square"
-        accept={CAPTION_EXTENSIONS.join()}
+        accept=".srt,.vtt,.lrc"
         onFiles={files => loader.openFiles(files)}
       />
       <SaveTrackButton

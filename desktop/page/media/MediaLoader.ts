@@ -11,7 +11,9 @@ import {
 import {describeOpenError} from './describeOpenError';
 import {prepareMedia, releaseMedia, type PreparedMedia} from './prepareMedia';
 
-export const CAPTION_EXTENSIONS = ['.srt', '.vtt', '.lrc'];
+// Includes unsupported formats, so that they get the caption parser's error instead of the decoder's.
+const CAPTION_EXTENSION_PATTERN =
+  /^(ass|lrc|sbv|smi|srt|ssa|sub|ttml|txt|vtt)$/;
 
 export interface AnalysisTask {
   title: string;
@@ -26,7 +28,7 @@ interface MediaLoaderState {
 }
 
 function isCaptionFile(file: File): boolean {
-  return CAPTION_EXTENSIONS.includes(`.${getFileExtension(file.name)}`);
+  return CAPTION_EXTENSION_PATTERN.test(getFileExtension(file.name) ?? '');
 }
 
 async function fetchSampleFile(extension: string): Promise<File> {
