@@ -1,4 +1,5 @@
 import {useImperativeHandle, useRef, type ReactElement} from 'react';
+import {Platform, StyleSheet} from 'react-native';
 import {
   WebView,
   type WebViewNavigation,
@@ -40,8 +41,7 @@ export function NativeBrowserView({
 }: BrowserViewProps): ReactElement {
   const webView = useRef<WebView>(null);
   const committedUrl = useRef(request.url);
-  // iOS reports a failed load with the URL of the previous page.
-  const provisionalUrl = useRef<string | null>(null);
+  const provisionalUrl = useRef(request.url);
 
   useImperativeHandle(
     ref,
@@ -87,9 +87,11 @@ export function NativeBrowserView({
       }
       onShouldStartLoadWithRequest={loadRequest => {
         const isAllowed = isLoadAllowed(loadRequest);
-        if (isAllowed && loadRequest.isTopFrame) {
+        // Android omits the flag, and does not ask about the web pages of a frame.
+        const isTopFrame = loadRequest.isTopFrame !== false;
+        if (isTopFrame && isAllowed) {
           provisionalUrl.current = loadRequest.url;
-        } else if (!isAllowed && loadRequest.isTopFrame !== false) {
+        } else if (isTopFrame) {
           onUnhandledLink(loadRequest.url);
         }
         return isAllowed;
@@ -101,9 +103,16 @@ export function NativeBrowserView({
       onError={({nativeEvent}) =>
         onFailure(
           getFailureReason(nativeEvent),
-          provisionalUrl.current ?? nativeEvent.url,
+          // iOS reports a failed load with the URL of the previous page.
+          Platform.OS === 'ios' ? provisionalUrl.current : nativeEvent.url,
         )
       }
+      // On Android the library mistakes a link or redirect with a bad certificate for a subresource.
+      onLoadSubResourceError={({nativeEvent}) => {
+        if (nativeEvent.url === provisionalUrl.current) {
+          onFailure('insecure', nativeEvent.url);
+        }
+      }}
       onContentProcessDidTerminate={() =>
         onFailure('crashed', committedUrl.current)
       }
@@ -114,6 +123,12 @@ export function NativeBrowserView({
       }
       // By default a reload covers the page with a spinner; the toolbar already shows progress.
       renderLoading={() => <></>}
+      style={request.html !== undefined && styles.builtInPage}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Sites rely on the default white, which would flash before the dark demo page.
+  builtInPage: {backgroundColor: 'transparent'},
+});

@@ -1,4 +1,5 @@
 import {render, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {NativeBrowserView} from '@/native/web/NativeBrowserView';
 
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
@@ -14,6 +15,8 @@ async function renderView(request = {url: PAGE_URL}) {
   await render(<NativeBrowserView request={request} {...events} />);
   return {...events, webView: screen.root.props};
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('marks the user agent', async () => {
   const {webView} = await renderView();
@@ -72,6 +75,40 @@ it('reports the URL that failed on iOS, not that of the previous page', async ()
   webView.onError({nativeEvent: {url: PAGE_URL, code: -1003, description: ''}});
 
   expect(onFailure).toHaveBeenCalledWith('unreachable', url);
+});
+
+describe('on Android', () => {
+  const LINK_URL = 'https://trailers.example/';
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  it('reports the URL that failed, not that of an earlier link', async () => {
+    const {webView, onFailure} = await renderView();
+
+    webView.onShouldStartLoadWithRequest({url: LINK_URL});
+    webView.onError({nativeEvent: {url: PAGE_URL, code: -2, description: ''}});
+
+    expect(onFailure).toHaveBeenCalledWith('unreachable', PAGE_URL);
+  });
+
+  it('reports the bad certificate of a link', async () => {
+    const {webView, onFailure} = await renderView();
+
+    webView.onShouldStartLoadWithRequest({url: LINK_URL});
+    webView.onLoadSubResourceError({nativeEvent: {url: LINK_URL}});
+
+    expect(onFailure).toHaveBeenCalledWith('insecure', LINK_URL);
+  });
+
+  it('ignores the bad certificate of an image', async () => {
+    const {webView, onFailure} = await renderView();
+
+    webView.onLoadSubResourceError({nativeEvent: {url: `${LINK_URL}a.png`}});
+
+    expect(onFailure).not.toHaveBeenCalled();
+  });
 });
 
 it.each([
