@@ -49,7 +49,7 @@ export class BrowserSession {
   );
   readonly viewEvents: BrowserViewEvents = {
     onLocationChange: location => this.commitLocation(location),
-    onLoadProgress: loadProgress => this.store.setState({loadProgress}),
+    onLoadProgress: progress => this.setLoadProgress(progress),
     onFailure: (reason, url) =>
       this.showFailure(
         reason === 'unreachable' && this.isOffline() ? 'offline' : reason,
@@ -61,6 +61,8 @@ export class BrowserSession {
   private readonly networkState: ReadonlyStore<NetworkState>;
   private committedUrl: string | null = null;
   private viewKey = 0;
+  /** A web view can reload or return to a page only if it has committed that page from the network. */
+  private hasNetworkPage = false;
 
   constructor(networkState: ReadonlyStore<NetworkState>) {
     this.networkState = networkState;
@@ -77,6 +79,8 @@ export class BrowserSession {
       this.loadRequest({url: DEMO_PAGE_URL, html: DEMO_PAGE_HTML});
     } else if (this.isOffline()) {
       this.showFailure('offline', url);
+    } else if (this.hasNetworkPage && url === this.committedUrl) {
+      this.view.current?.reloadPage();
     } else {
       this.loadRequest({url});
     }
@@ -104,12 +108,10 @@ export class BrowserSession {
   }
 
   reloadPage(): void {
-    const {content, location} = this.store.getState();
-    // A web view would reload inline HTML from the network.
-    if (content.kind === 'page' && content.request.html === undefined) {
+    if (this.hasNetworkPage) {
       this.view.current?.reloadPage();
     } else {
-      this.openUrl(location.url);
+      this.openUrl(this.store.getState().location.url);
     }
   }
 
@@ -120,7 +122,7 @@ export class BrowserSession {
 
   closePage(): void {
     this.committedUrl = null;
-    this.bridge.setPageUrl(null);
+    this.resetPageState();
     this.store.setState(this.store.getInitialState());
   }
 
@@ -142,7 +144,7 @@ export class BrowserSession {
       this.bridge.pauseMedia();
     } else {
       this.viewKey += 1;
-      this.bridge.setPageUrl(null);
+      this.resetPageState();
       this.store.setState({location: createLocation(request.url)});
     }
     this.store.setState({
@@ -151,19 +153,32 @@ export class BrowserSession {
     });
   }
 
-  /** A web view ignores a repeated request, and cannot return to inline HTML through its history. */
   private canReuseView(request: PageRequest): boolean {
-    const {content, location} = this.store.getState();
-    return (
-      content.kind === 'page' &&
-      content.request.html === undefined &&
-      request.html === undefined &&
-      request.url !== content.request.url &&
-      request.url !== location.url
-    );
+    const {content} = this.store.getState();
+    // A web view ignores a repeated request.
+    const isRepeated =
+      content.kind === 'page' && content.request.url === request.url;
+    return this.hasNetworkPage && request.html === undefined && !isRepeated;
+  }
+
+  private resetPageState(): void {
+    this.hasNetworkPage = false;
+    this.bridge.setPageUrl(null);
+  }
+
+  private setLoadProgress(loadProgress: number): void {
+    if (this.store.getState().content.kind === 'page') {
+      this.store.setState({loadProgress});
+    }
   }
 
   private commitLocation(location: PageLocation): void {
+    const {content} = this.store.getState();
+    // After a failure Android loads its own error page, and can report that before the view unmounts.
+    if (content.kind !== 'page') {
+      return;
+    }
+    this.hasNetworkPage = content.request.html === undefined;
     this.committedUrl = getWebOrigin(location.url) ? location.url : null;
     this.bridge.setPageUrl(location.url);
     this.store.setState({location});
@@ -172,7 +187,7 @@ export class BrowserSession {
   /** Unmounts the web view, which is unusable after a crash. */
   private showFailure(reason: PageFailureReason, url: string): void {
     const previousUrl = this.committedUrl === url ? null : this.committedUrl;
-    this.bridge.setPageUrl(null);
+    this.resetPageState();
     this.store.setState({
       content: {kind: 'failure', reason, previousUrl},
       location: createLocation(url),

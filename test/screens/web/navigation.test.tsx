@@ -49,6 +49,15 @@ describe('the address bar', () => {
     expect(getAddressButton()).toHaveAccessibleName(/not secure$/);
   });
 
+  it('reloads the visible page when its address is submitted again', async () => {
+    const {webBrowser} = await openPage();
+    await pressControl(/^Web address:/);
+
+    await submitAddress('films.example');
+
+    expect(webBrowser.handle.reloadPage).toHaveBeenCalledTimes(1);
+  });
+
   it('leads back to the start page', async () => {
     await openPage();
 
@@ -92,6 +101,16 @@ describe('the toolbar', () => {
     await pressControl('Stop loading');
 
     expect(webBrowser.handle.stopLoading).toHaveBeenCalledTimes(1);
+  });
+
+  it('starts a first load again after it was stopped', async () => {
+    await openWebTab();
+    await submitAddress('films.example');
+    await pressControl('Stop loading');
+
+    await pressControl('Reload');
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
   });
 });
 
@@ -166,6 +185,21 @@ describe('a failed page', () => {
     expect(platform.webBrowser.getViewProps().request).toEqual({
       url: expectedUrl,
     });
+  });
+
+  it('keeps Back working when Android then commits its own error page', async () => {
+    const {webBrowser} = await openPage();
+    const url = 'https://trailers.example/';
+    await act(() => {
+      webBrowser.getViewProps().onFailure('unreachable', url);
+      webBrowser.commitPage({url, canGoBack: true});
+    });
+
+    await pressControl('Back');
+
+    expect(getAddressButton()).toHaveAccessibleName(
+      'Web address: films.example',
+    );
   });
 });
 
