@@ -2,8 +2,9 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {createCommandScript} from '@/formats/pageProtocol';
 import {PAGE_SCRIPT} from '@/platform/pageScript.generated';
 import {PageBridge} from '@/services/web/PageBridge';
+import {launchChromium} from '../../../scripts/browser/launchChromium';
+import {PHONE_VIEWPORT} from '../../../scripts/browser/previewDriver';
 import {startSiteServer} from '../../../scripts/web/startSiteServer';
-import {setUpBrowser} from '../support/setUpBrowser';
 
 const WAIT_TIMEOUT_MS = 15000;
 
@@ -28,13 +29,28 @@ export async function waitUntil(assertion) {
 
 /** Connects the committed page script in Chromium to the app's `PageBridge`, as a web view does. */
 export function setUpPageScript() {
-  const {openPage} = setUpBrowser();
   let site;
+  let browser;
+  // The tests share one tab, because a new tab costs several times as much as a navigation.
+  let page;
+  let receiveMessage;
 
   beforeAll(async () => {
     site = await startSiteServer();
+    site.setRoute('/blank', '');
+    browser = await launchChromium();
+    page = await browser.newPage({viewport: PHONE_VIEWPORT});
+    await page.exposeFunction('postToApp', text => receiveMessage(text));
+    await page.addInitScript('ReactNativeWebView = {postMessage: postToApp}');
   });
-  afterAll(() => site.stopServer());
+  afterEach(async () => {
+    await page.goto(`${site.origin}/blank`);
+    page.removeAllListeners('console');
+  });
+  afterAll(async () => {
+    await browser.close();
+    site.stopServer();
+  });
 
   /** By default /track.json has the duration of /audio.m4a. */
   return async function openSite(
@@ -42,13 +58,12 @@ export function setUpPageScript() {
     {routes = {}, isInjectedEarly = true} = {},
   ) {
     const allRoutes = {
-      '/': html,
+      '/': isInjectedEarly ? `<script>${PAGE_SCRIPT}</script>${html}` : html,
       '/track.json': createTrackText(20000),
       ...routes,
     };
     Object.entries(allRoutes).forEach(route => site.setRoute(...route));
 
-    const page = await openPage();
     const consoleMessages = [];
     const messageTypes = [];
     // A web view also drops a command when its page is closing.
@@ -56,14 +71,10 @@ export function setUpPageScript() {
       page.evaluate(createCommandScript(command)).catch(() => {}),
     );
     page.on('console', message => consoleMessages.push(message.text()));
-    await page.exposeFunction('postToApp', text => {
+    receiveMessage = text => {
       messageTypes.push(JSON.parse(text).type);
       bridge.receiveMessage(text, site.origin);
-    });
-    await page.addInitScript('ReactNativeWebView = {postMessage: postToApp}');
-    if (isInjectedEarly) {
-      await page.addInitScript(PAGE_SCRIPT);
-    }
+    };
     bridge.setPageUrl(site.origin);
     await page.goto(site.origin, {waitUntil: 'domcontentloaded'});
     await page.evaluate(PAGE_SCRIPT);
