@@ -37,9 +37,9 @@ export function IframeBrowserView({
   const [history] = useState(() => new FrameHistory());
   const [load, setLoad] = useState<FrameLoad | null>(null);
 
-  function reportLocation(title: string): void {
+  function reportLocation(): void {
     const {currentUrl: url, canGoBack, canGoForward} = history;
-    onLocationChange({url, title, canGoBack, canGoForward});
+    onLocationChange({url, canGoBack, canGoForward});
   }
 
   function getFrameAttributes(): FrameLoad['attributes'] {
@@ -87,14 +87,14 @@ export function IframeBrowserView({
           history.pushUrl(url);
         }
         isAwaitingDocument.current = false;
-        return reportLocation(event.title);
+        return reportLocation();
       }
       case 'link':
         return onUnhandledLink(getSiteUrl(event.url));
       case 'message':
         return onMessage(event.text, history.currentUrl);
-      case 'unreachable':
-        return onFailure('unreachable', history.currentUrl);
+      case 'failure':
+        return onFailure(event.reason, history.currentUrl);
     }
   });
 

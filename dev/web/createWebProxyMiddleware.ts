@@ -20,7 +20,7 @@ type Middleware = (
 
 const FRAME_POLICY =
   "frame-ancestors 'self' http://127.0.0.1:* http://localhost:*";
-const UNREACHABLE_EVENT: FrameEvent = {type: 'unreachable'};
+const UNREACHABLE_EVENT: FrameEvent = {type: 'failure', reason: 'unreachable'};
 const UNREACHABLE_PAGE = `<script>parent.postMessage(${JSON.stringify(UNREACHABLE_EVENT)}, '*')</script>`;
 
 /** Serves loopback sites to `IframeBrowserView` with the page script injected. It must precede other middleware. */

@@ -1,12 +1,14 @@
+import type {LoadFailureReason} from '@/platform/webBrowser';
+
 /** Served on the preview's origin and on each proxy origin: the frame shim, then the page script. */
 export const FRAME_SCRIPT_PATH = '/__tunefelt/frame.js';
 
 /** What the frame shim posts to `IframeBrowserView`. */
 export type FrameEvent =
-  | {type: 'location'; url: string; title: string; isReplacement: boolean}
+  | {type: 'location'; url: string; isReplacement: boolean}
   | {type: 'link'; url: string}
   | {type: 'message'; text: string}
-  | {type: 'unreachable'};
+  | {type: 'failure'; reason: LoadFailureReason};
 
 /** Inserts the frame script before every script of `html`, and after its doctype. */
 export function injectFrameScript(html: string): string {

@@ -9,7 +9,7 @@ function postFrameEvent(event: FrameEvent): void {
 
 function reportLocation(isReplacement: boolean): void {
   const {href: url} = window.location;
-  postFrameEvent({type: 'location', url, title: document.title, isReplacement});
+  postFrameEvent({type: 'location', url, isReplacement});
 }
 
 /** Hands over the links that would leave the frame or the proxy. */

@@ -24,12 +24,12 @@ export type PageMessage =
   | TrackMessage
   | MediaPlayingMessage
   | {type: 'mediaStopped'}
-  | {type: 'fullScreenChanged'; isFullScreen: boolean};
+  | {type: 'documentState'; title: string; isFullScreen: boolean};
 
 /** Sent by the app. */
 export type PageCommand =
-  /** The page sends its track again, unless that is `knownTrackId`. */
-  | {type: 'reportTrack'; knownTrackId: string | null}
+  /** The page sends its document state again, and its track unless that is `knownTrackId`. */
+  | {type: 'reportState'; knownTrackId: string | null}
   | {type: 'followMedia'; trackId: string; durationMs: number}
   | {type: 'pauseMedia'}
   | {type: 'exitFullScreen'}

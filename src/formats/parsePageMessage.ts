@@ -23,7 +23,11 @@ const pageMessageSchema: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
     sourceUrl: z.string(),
     text: z.string(),
   }),
-  z.object({type: z.literal('fullScreenChanged'), isFullScreen: z.boolean()}),
+  z.object({
+    type: z.literal('documentState'),
+    title: z.string(),
+    isFullScreen: z.boolean(),
+  }),
   z.object({type: z.literal('mediaStopped')}),
   z.object({
     type: z.literal('mediaPlaying'),

@@ -10,7 +10,6 @@ export interface PageRequest {
 /** The document on screen, as the browser engine reports it. A page cannot forge the origin of `url`. */
 export interface PageLocation {
   url: string;
-  title: string;
   canGoBack: boolean;
   canGoForward: boolean;
 }

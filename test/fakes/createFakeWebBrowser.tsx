@@ -38,7 +38,6 @@ export function createFakeWebBrowser() {
       pageUrl = location.url ?? viewProps.request.url;
       viewProps.onLocationChange({
         url: pageUrl,
-        title: '',
         canGoBack: false,
         canGoForward: false,
         ...location,
@@ -46,6 +45,13 @@ export function createFakeWebBrowser() {
       viewProps.onLoadProgress(1);
     },
     postMessage,
+    reportDocumentState: state =>
+      postMessage({
+        type: 'documentState',
+        title: '',
+        isFullScreen: false,
+        ...state,
+      }),
     declareTrack: text =>
       postMessage({
         type: 'trackLoaded',

@@ -30,7 +30,10 @@ export async function openWebTab(fakePlatform?) {
 export async function openPage() {
   const platform = await openWebTab();
   await submitAddress('films.example');
-  await act(() => platform.webBrowser.commitPage({title: 'Night tide'}));
+  await act(() => {
+    platform.webBrowser.commitPage();
+    platform.webBrowser.reportDocumentState({title: 'Night tide'});
+  });
   return platform;
 }
 

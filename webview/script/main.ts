@@ -22,6 +22,7 @@ declare global {
 let scriptDeclaration: TrackDeclaration | undefined;
 let lastStartedMedia: HTMLMediaElement | undefined;
 let currentTrack: PageTrack | undefined;
+let reportedTitle = '';
 
 function setTrack(
   source: TrackSource | null,
@@ -64,9 +65,26 @@ function handleMediaStart({target}: Event): void {
   }
 }
 
+function reportDocumentState(): void {
+  reportedTitle = document.title;
+  postToApp({
+    type: 'documentState',
+    title: reportedTitle,
+    isFullScreen: Boolean(document.fullscreenElement),
+  });
+}
+
+function handleMutation(): void {
+  updateCurrentTrack();
+  if (document.title !== reportedTitle) {
+    reportDocumentState();
+  }
+}
+
 function runCommand(command: PageCommand): void {
   switch (command.type) {
-    case 'reportTrack':
+    case 'reportState':
+      reportDocumentState();
       if (!currentTrack) {
         postToApp({type: 'noTrack'});
       } else if (currentTrack.trackId !== command.knownTrackId) {
@@ -98,16 +116,12 @@ function installPageScript(): void {
     runCommand((event as CustomEvent<PageCommand>).detail),
   );
   window.addEventListener('pagehide', () => postToApp({type: 'noTrack'}));
-  document.addEventListener('fullscreenchange', () =>
-    postToApp({
-      type: 'fullScreenChanged',
-      isFullScreen: document.fullscreenElement !== null,
-    }),
-  );
+  document.addEventListener('fullscreenchange', reportDocumentState);
   document.addEventListener('play', handleMediaStart, {capture: true});
-  new MutationObserver(() => updateCurrentTrack()).observe(document, {
+  new MutationObserver(handleMutation).observe(document, {
     subtree: true,
     childList: true,
+    characterData: true,
     attributeFilter: LINK_ATTRIBUTES,
   });
   updateCurrentTrack();

@@ -16,4 +16,10 @@ export function restrictPage(): void {
     },
     {capture: true},
   );
+  // The click of an input outside the document never reaches the window.
+  HTMLInputElement.prototype.click = function () {
+    if (this.type !== 'file') {
+      HTMLElement.prototype.click.call(this);
+    }
+  };
 }

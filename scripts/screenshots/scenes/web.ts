@@ -23,7 +23,14 @@ async function startFilmSite(): Promise<SiteServer> {
       '<link rel="haptic-track" href="missing.json">',
   );
   site.setRoute('/unanswered', () => {});
-  site.setRoute('/refused', request => request.socket.destroy());
+  site.setRoute('/unreachable', request => request.socket.destroy());
+  // A frame can neither crash nor fail TLS on demand, so these pages report it themselves.
+  for (const reason of ['crashed', 'insecure']) {
+    site.setRoute(
+      `/${reason}`,
+      `<script>parent.postMessage({type: 'failure', reason: '${reason}'}, '*')</script>`,
+    );
+  }
   return site;
 }
 
@@ -67,8 +74,11 @@ async function captureSiteStates(
   await captureScreen('web-address-editor');
   await submitAddress(page, `${origin}/unanswered`);
   await captureScreen('web-loading');
-  await changeAddress(page, `${origin}/refused`);
-  await captureScreen('web-load-failed');
+  for (const reason of ['crashed', 'insecure', 'unreachable']) {
+    await changeAddress(page, `${origin}/${reason}`);
+    await getControl(page, 'Try again').waitFor();
+    await captureScreen(`web-${reason}`);
+  }
   await setDeviceState(page, {network: 'offline'});
   await pressControl(page, 'Try again');
   await captureScreen('web-offline');

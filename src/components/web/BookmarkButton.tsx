@@ -3,7 +3,6 @@ import {AccessibilityInfo, StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {SpringPressable} from '@/components/ui/SpringPressable';
 import {useBookmarks} from '@/hooks/web/useBookmarks';
-import type {PageLocation} from '@/platform/webBrowser';
 import {canBookmarkUrl} from '@/store/bookmarkStore';
 import {useTheme} from '@/theme/ThemeContext';
 import {sizes} from '@/theme/tokens';
@@ -12,22 +11,26 @@ import {useBookmarkMenu} from './useBookmarkMenu';
 // The icon font has no filled variant of its bookmark.
 const BOOKMARK_PATH = 'M5 21V5q0-2 2-2h10q2 0 2 2v16l-7-5z';
 
+interface BookmarkButtonProps {
+  pageUrl: string;
+  pageTitle: string;
+}
+
 /** Bookmarks the page, or opens the menu of its existing bookmark. */
 export function BookmarkButton({
-  location,
-}: {
-  location: PageLocation;
-}): ReactElement {
+  pageUrl,
+  pageTitle,
+}: BookmarkButtonProps): ReactElement {
   const {colors} = useTheme();
   const {bookmarks, addBookmark} = useBookmarks();
   const {menu, openMenu} = useBookmarkMenu();
-  const bookmark = bookmarks.find(({url}) => url === location.url);
+  const bookmark = bookmarks.find(({url}) => url === pageUrl);
 
   function handlePress(): void {
     if (bookmark) {
       openMenu(bookmark);
     } else {
-      addBookmark(location.url, location.title);
+      addBookmark(pageUrl, pageTitle);
       AccessibilityInfo.announceForAccessibility('Bookmark added.');
     }
   }
@@ -36,7 +39,7 @@ export function BookmarkButton({
     <>
       <SpringPressable
         aria-label={bookmark ? 'Edit bookmark' : 'Add bookmark'}
-        disabled={!canBookmarkUrl(location.url)}
+        disabled={!canBookmarkUrl(pageUrl)}
         onPress={handlePress}
         style={styles.button}>
         <Svg aria-hidden width={22} height={22} viewBox="0 0 24 24">

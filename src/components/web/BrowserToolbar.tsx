@@ -30,6 +30,7 @@ export function BrowserToolbar({
 }: BrowserToolbarProps): ReactElement {
   const {colors} = useTheme();
   const {content, location, loadProgress} = useStore(session.store);
+  const title = useStore(session.bridge.store, state => state.title);
   const isLoading = loadProgress < 1;
   const host = getDisplayHost(location.url);
   const security = location.url.startsWith('https:') ? 'secure' : 'insecure';
@@ -78,7 +79,7 @@ export function BrowserToolbar({
           }
         />
       </View>
-      <BookmarkButton location={location} />
+      <BookmarkButton pageUrl={location.url} pageTitle={title} />
       <DesktopSessionButton />
     </View>
   );

@@ -62,13 +62,13 @@ export function NativeBrowserView({
   }
 
   function commitLocation(navigation: WebViewNavigation): void {
-    const {title, canGoBack, canGoForward} = navigation;
+    const {canGoBack, canGoForward} = navigation;
     const url = getPageUrl(navigation.url);
     committedUrl.current = url;
-    onLocationChange({url, title, canGoBack, canGoForward});
+    onLocationChange({url, canGoBack, canGoForward});
   }
 
-  // This event also reports loads that never replaced the page, so it must not change the origin.
+  // The load event reports single-page navigation on iOS, but also loads that never replaced the page.
   function refreshLocation(navigation: WebViewNavigation): void {
     const origin = getWebOrigin(getPageUrl(navigation.url));
     if (origin === getWebOrigin(committedUrl.current)) {

@@ -33,7 +33,7 @@ export interface BrowserState {
 }
 
 function createLocation(url: string): PageLocation {
-  return {url, title: '', canGoBack: false, canGoForward: false};
+  return {url, canGoBack: false, canGoForward: false};
 }
 
 /** The navigation rules of the Web tab. */

@@ -26,6 +26,12 @@ interface TrackState {
   timeline: HapticTimeline | null;
 }
 
+/** The web view's own title is stale in a single-page app, which sets it after the navigation. */
+interface DocumentState {
+  title: string;
+  isFullScreen: boolean;
+}
+
 /** The user's choices. They last only while the browser stays on one origin. */
 interface SiteChoices {
   isOn: boolean;
@@ -39,6 +45,7 @@ const NO_TRACK: TrackState = {
   trackId: null,
   timeline: null,
 };
+const BLANK_DOCUMENT: DocumentState = {title: '', isFullScreen: false};
 const DEFAULT_CHOICES: SiteChoices = {
   isOn: false,
   isTipDismissed: false,
@@ -48,15 +55,17 @@ const DEFAULT_CHOICES: SiteChoices = {
 /** Turns the untrusted messages of the current page into a timeline and a media clock. */
 export class PageBridge {
   readonly clock = new MediaClock(CLOCK_FEEDS.webPage);
-  readonly store = createStore<TrackState & SiteChoices>(() => ({
-    ...NO_TRACK,
-    ...DEFAULT_CHOICES,
-  }));
+  readonly store = createStore<TrackState & DocumentState & SiteChoices>(
+    () => ({
+      ...NO_TRACK,
+      ...BLANK_DOCUMENT,
+      ...DEFAULT_CHOICES,
+    }),
+  );
   private readonly sendCommand: (command: PageCommand) => void;
   private rateLimiter = new MessageRateLimiter();
   private suspensionTimer: ReturnType<typeof setTimeout> | undefined;
   private pageOrigin: string | null = null;
-  private isFullScreen = false;
 
   constructor(sendCommand: (command: PageCommand) => void) {
     this.sendCommand = sendCommand;
@@ -67,13 +76,12 @@ export class PageBridge {
     const origin = url === null ? null : getWebOrigin(url);
     if (origin !== this.pageOrigin) {
       this.pageOrigin = origin;
-      this.isFullScreen = false;
-      this.store.setState(DEFAULT_CHOICES);
+      this.store.setState({...BLANK_DOCUMENT, ...DEFAULT_CHOICES});
       this.clearTrack();
       this.resetRateLimit();
     }
     // A page's first messages can arrive before the navigation event, and fail the origin check.
-    this.requestTrack();
+    this.requestPageState();
   }
 
   pauseMedia(): void {
@@ -83,10 +91,10 @@ export class PageBridge {
 
   /** Returns false when the page is not in full screen. */
   exitFullScreen(): boolean {
-    if (!this.isFullScreen) {
+    if (!this.store.getState().isFullScreen) {
       return false;
     }
-    this.isFullScreen = false;
+    this.store.setState({isFullScreen: false});
     this.sendCommand({type: 'exitFullScreen'});
     return true;
   }
@@ -121,8 +129,11 @@ export class PageBridge {
         return this.clock.stop();
       case 'mediaPlaying':
         return this.updateClock(message);
-      case 'fullScreenChanged':
-        this.isFullScreen = message.isFullScreen;
+      case 'documentState':
+        return this.store.setState({
+          title: message.title,
+          isFullScreen: message.isFullScreen,
+        });
     }
   }
 
@@ -167,9 +178,9 @@ export class PageBridge {
     this.clock.addSample(sample);
   }
 
-  private requestTrack(): void {
+  private requestPageState(): void {
     const knownTrackId = this.store.getState().trackId;
-    this.sendCommand({type: 'reportTrack', knownTrackId});
+    this.sendCommand({type: 'reportState', knownTrackId});
   }
 
   /** A dropped message could have replaced the track, so the track is discarded and requested again later. */
@@ -180,7 +191,7 @@ export class PageBridge {
     );
     this.suspensionTimer = setTimeout(() => {
       this.resetRateLimit();
-      this.requestTrack();
+      this.requestPageState();
     }, RATE_WINDOW_MS);
   }
 

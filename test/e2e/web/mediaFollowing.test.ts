@@ -123,9 +123,11 @@ it('pauses the media on command', async () => {
 });
 
 it('leaves full screen on command', async () => {
-  const {page, bridge, messageTypes} = await openSite(FILM);
+  const {page, bridge} = await openSite(FILM);
   await page.evaluate('film.requestFullscreen()');
-  await waitUntil(() => expect(messageTypes).toContain('fullScreenChanged'));
+  await waitUntil(() =>
+    expect(bridge.store.getState().isFullScreen).toBe(true),
+  );
 
   bridge.exitFullScreen();
 

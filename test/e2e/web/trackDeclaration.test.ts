@@ -2,7 +2,12 @@ import {gzipSync} from 'node:zlib';
 import {MAX_TRACK_SIZE_BYTES} from '@/formats/track/hapticTrack';
 import {startSiteServer} from '../../../scripts/web/startSiteServer';
 import {readGuideExample} from './readGuideExample';
-import {createTrackText, setUpPageScript, TRACK_LINK} from './setUpPageScript';
+import {
+  createTrackText,
+  setUpPageScript,
+  TRACK_LINK,
+  waitUntil,
+} from './setUpPageScript';
 
 const openSite = setUpPageScript();
 
@@ -143,6 +148,27 @@ describe('a track on another origin', () => {
 
     await waitForStatus(expectedStatus);
   });
+});
+
+it('reports the title that a single-page app sets after its navigation', async () => {
+  const {page, bridge} = await openSite('<title>Films</title>');
+
+  await page.evaluate(`history.pushState(null, '', '/storm')`);
+  await page.evaluate(`document.title = 'Storm'`);
+
+  await waitUntil(() => expect(bridge.store.getState().title).toBe('Storm'));
+});
+
+it('ignores a scripted click on a detached file input', async () => {
+  const {page} = await openSite(`<script>
+    let isClicked = false;
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.onclick = () => (isClicked = true);
+    input.click();
+  </script>`);
+
+  expect(await page.evaluate('isClicked')).toBe(false);
 });
 
 it('disables navigator.vibrate', async () => {

@@ -46,14 +46,14 @@ it('does not report the host of a load that never replaced the page', async () =
   expect(onLocationChange).not.toHaveBeenCalled();
 });
 
-it('reports the title of a page that finished after a redirect', async () => {
+it('reports single-page navigation on iOS after a redirect', async () => {
   const {webView, onLocationChange} = await renderView();
-  const url = 'https://www.films.example/';
+  const url = 'https://www.films.example/next';
 
-  webView.onLoadStart({nativeEvent: {url, title: ''}});
-  webView.onLoad({nativeEvent: {url, title: 'Films'}});
+  webView.onLoadStart({nativeEvent: {url: 'https://www.films.example/'}});
+  webView.onLoad({nativeEvent: {url}});
 
-  expect(onLocationChange).toHaveBeenLastCalledWith({url, title: 'Films'});
+  expect(onLocationChange).toHaveBeenLastCalledWith({url});
 });
 
 it('reports inline HTML under its own URL', async () => {

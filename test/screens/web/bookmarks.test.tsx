@@ -31,7 +31,7 @@ it('lists a bookmarked page after a relaunch', async () => {
 
 it('names the bookmark of an untitled page after its host', async () => {
   const {webBrowser} = await openPage();
-  await act(() => webBrowser.commitPage({title: '  '}));
+  await act(() => webBrowser.reportDocumentState({title: '  '}));
 
   await pressControl('Add bookmark');
   await pressControl('Back');

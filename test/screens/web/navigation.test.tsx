@@ -124,7 +124,7 @@ it("returns from the first page to the start page on Android's back button", asy
 
 it("only leaves full screen on Android's back button during a full-screen video", async () => {
   const {webBrowser, pressBackButton} = await openPage();
-  webBrowser.postMessage({type: 'fullScreenChanged', isFullScreen: true});
+  await act(() => webBrowser.reportDocumentState({isFullScreen: true}));
 
   await act(() => pressBackButton());
 

@@ -80,7 +80,7 @@ describe('a track', () => {
     bridge.setPageUrl('https://films.example/next');
 
     expect(sendCommand).toHaveBeenLastCalledWith({
-      type: 'reportTrack',
+      type: 'reportState',
       knownTrackId: 'first',
     });
   });
@@ -194,7 +194,7 @@ describe('the rate limit', () => {
     jest.advanceTimersByTime(RATE_WINDOW_MS);
 
     expect(sendCommand).toHaveBeenLastCalledWith({
-      type: 'reportTrack',
+      type: 'reportState',
       knownTrackId: null,
     });
   });
