@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
+import {Platform} from 'react-native';
 import {
   useSharedValue,
   withSpring,
@@ -7,16 +8,20 @@ import {
 } from 'react-native-reanimated';
 import {animations} from '@/theme/tokens';
 
-// iOS refuses to present a dialog or picker until the previous modal's dismissal has completed.
-const NATIVE_DISMISSAL_MS = 50;
+// iOS refuses to present a dialog or picker until it has reported the previous modal's dismissal.
+// It reports nothing for a modal that it never presented, hence the timeout.
+const DISMISSAL_TIMEOUT_MS = Platform.OS === 'ios' ? 500 : 0;
 
 type ModalPhase = 'closed' | 'mounted' | 'dismissing';
 
 export interface ModalTransition {
+  isOpen: boolean;
   /** Stays true until the exit animation ends. */
   isMounted: boolean;
   /** 0 when closed, 1 when open. */
   openProgress: SharedValue<number>;
+  /** For the modal's `onDismiss`. */
+  finishDismissal(): void;
 }
 
 /** Animates a modal in and out, then calls `onClosed` once another modal can be presented. */
@@ -26,10 +31,14 @@ export function useModalTransition(
 ): ModalTransition {
   const [phase, setPhase] = useState<ModalPhase>('closed');
   const openProgress = useSharedValue(0);
-  const finishClosing = useEffectEvent(() => {
-    setPhase('closed');
-    onClosed?.();
-  });
+
+  function finishDismissal(): void {
+    if (phase === 'dismissing') {
+      setPhase('closed');
+      onClosed?.();
+    }
+  }
+  const handleTimeout = useEffectEvent(finishDismissal);
 
   if (isOpen && phase !== 'mounted') {
     setPhase('mounted');
@@ -46,10 +55,15 @@ export function useModalTransition(
       );
       return () => clearTimeout(timer);
     } else if (phase === 'dismissing') {
-      const timer = setTimeout(() => finishClosing(), NATIVE_DISMISSAL_MS);
+      const timer = setTimeout(() => handleTimeout(), DISMISSAL_TIMEOUT_MS);
       return () => clearTimeout(timer);
     }
   }, [isOpen, phase, openProgress]);
 
-  return {isMounted: phase === 'mounted', openProgress};
+  return {
+    isOpen,
+    isMounted: phase === 'mounted',
+    openProgress,
+    finishDismissal,
+  };
 }

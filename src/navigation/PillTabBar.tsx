@@ -22,6 +22,13 @@ export function PillTabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const {colors} = useTheme();
+
+  function selectTab({key, name}: (typeof state.routes)[number]): void {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
+    navigation.navigate(name);
+  }
+
   return (
     <View
       role="tablist"
@@ -38,7 +45,7 @@ export function PillTabBar({
           key={route.key}
           name={route.name}
           isSelected={index === state.index}
-          onPress={() => navigation.navigate(route.name)}
+          onPress={() => selectTab(route)}
         />
       ))}
     </View>

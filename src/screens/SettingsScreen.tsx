@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef, type ComponentRef, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {AboutSettings} from '@/components/settings/AboutSettings';
 import {AppearanceSettings} from '@/components/settings/AppearanceSettings';
@@ -13,10 +14,13 @@ import type {TabScreenProps} from '@/types/navigation';
 export function SettingsScreen({
   navigation,
 }: TabScreenProps<'Settings'>): ReactElement {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useScrollToTop(scrollRef);
+
   return (
     <ScreenContainer isTab>
       <TabHeader title="Settings" />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <VibrationSettings />
         <PlaybackSettings
           onOpenTimingCheck={() => navigation.navigate('TimingCheck')}

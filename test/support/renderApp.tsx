@@ -23,7 +23,7 @@ export async function pressControl(name, role = 'button') {
 /** Waits for the exit animation of a sheet or dialog. */
 export async function finishTransition() {
   await advanceTime(250);
-  await advanceTime(100);
+  await advanceTime(500);
 }
 
 /** Moves a slider as a screen reader does. A negative `stepCount` decrements. */

@@ -15,6 +15,7 @@ import {useModalTransition} from '@/hooks/useModalTransition';
 import {useTheme} from '@/theme/ThemeContext';
 import {animations, radii, sizes, spacing} from '@/theme/tokens';
 import {AppText} from './AppText';
+import {MessageHost} from './MessageHost';
 import {ModalLayer} from './ModalLayer';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -110,6 +111,7 @@ export function BottomSheet({
           {children}
         </ScrollView>
       </Animated.View>
+      {isOpen && <MessageHost isInModal />}
     </ModalLayer>
   );
 }

@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {useLayoutEffect, useRef, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import FlashMessage, {
+  FlashMessageManager,
   type MessageComponentProps,
 } from 'react-native-flash-message';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -12,10 +13,29 @@ import {Icon} from './Icon';
 // Long enough to read two short sentences in a second language.
 const MESSAGE_DURATION_MS = 6000;
 
+// The library exports an instance but declares it as a class.
+const hostManager = FlashMessageManager as unknown as FlashMessageManager;
+
+interface MessageHostProps {
+  /** A modal covers the app's host, so its own host receives the messages while mounted. */
+  isInModal?: boolean;
+}
+
 /** Draws the messages of `services/userMessages`. */
-export function MessageHost(): ReactElement {
+export function MessageHost({isInModal}: MessageHostProps): ReactElement {
+  const hostRef = useRef<FlashMessage>(null);
+
+  useLayoutEffect(() => {
+    if (isInModal && hostRef.current) {
+      hostManager.hold(hostRef.current);
+      return () => hostManager.unhold();
+    }
+  }, [isInModal]);
+
   return (
     <FlashMessage
+      ref={hostRef}
+      canRegisterAsDefault={!isInModal}
       position="top"
       duration={MESSAGE_DURATION_MS}
       MessageComponent={MessageCard}

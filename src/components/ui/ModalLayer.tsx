@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Modal, Pressable, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {ModalTransition} from '@/hooks/useModalTransition';
 import {useTheme} from '@/theme/ThemeContext';
 
@@ -21,7 +22,8 @@ export function ModalLayer({
   children,
 }: ModalLayerProps): ReactElement {
   const {colors} = useTheme();
-  const {isMounted, openProgress} = transition;
+  const {isOpen, isMounted, openProgress, finishDismissal} = transition;
+  const {width, height} = useSafeAreaFrame();
   const scrimStyle = useAnimatedStyle(() => ({opacity: openProgress.get()}));
 
   return (
@@ -30,10 +32,11 @@ export function ModalLayer({
       statusBarTranslucent
       navigationBarTranslucent
       visible={isMounted}
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={[width > height ? 'landscape' : 'portrait']}
+      onDismiss={finishDismissal}
       onRequestClose={onRequestClose}>
       <GestureHandlerRootView
-        style={styles.window}
+        style={[styles.window, !isOpen && styles.closing]}
         onAccessibilityEscape={onRequestClose}>
         <Animated.View
           style={[
@@ -58,4 +61,6 @@ export function ModalLayer({
 
 const styles = StyleSheet.create({
   window: {flex: 1},
+  // A double tap must not run an action twice.
+  closing: {pointerEvents: 'none'},
 });

@@ -1,6 +1,11 @@
 import Slider from '@react-native-community/slider';
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+} from 'react-native';
 import {useTheme} from '@/theme/ThemeContext';
 import {opacities, radii, sizes} from '@/theme/tokens';
 import {clampValue} from '@/utils/clampValue';
@@ -8,6 +13,8 @@ import {GradientFill} from './GradientFill';
 
 const THUMB_SIZE = 22;
 const TRACK_HEIGHT = 4;
+// Android's seek bar keeps the centre of its thumb 16 from each end.
+const TRACK_INSET = Platform.OS === 'android' ? 16 - THUMB_SIZE / 2 : 0;
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 export interface SliderValueProps {
@@ -137,12 +144,16 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: -10,
   },
-  slider: {height: sizes.touchTarget},
+  // In a row, Android's seek bar stretches to the full height of the touch target.
+  slider: {
+    height: sizes.touchTarget,
+    flexDirection: Platform.OS === 'android' ? 'row' : 'column',
+  },
   track: {
     position: 'absolute',
     top: (sizes.touchTarget - TRACK_HEIGHT) / 2,
-    left: 0,
-    right: 0,
+    left: TRACK_INSET,
+    right: TRACK_INSET,
     height: TRACK_HEIGHT,
     borderRadius: radii.pill,
     overflow: 'hidden',

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {createFakePlatform} from '../../fakes/createFakePlatform';
 import {
   advanceTime,
@@ -59,4 +59,15 @@ it.each([
   await pressControl("I can't feel anything");
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('names a blocking system setting above the open sheet', async () => {
+  await openGuide(createFakePlatform({isPowerSaveEnabled: true}));
+
+  await pressControl('Feel: Taps');
+
+  const [sheetWindow] = screen.root.queryAll(node => node.type === 'Modal');
+  expect(within(sheetWindow).getAllByText(/Low Power Mode/)).not.toHaveLength(
+    0,
+  );
 });
