@@ -40,7 +40,7 @@ export function NativeBrowserView({
   onMessage,
 }: BrowserViewProps): ReactElement {
   const webView = useRef<WebView>(null);
-  const committedUrl = useRef(request.url);
+  const committedUrl = useRef<string | null>(null);
   const provisionalUrl = useRef(request.url);
 
   useImperativeHandle(
@@ -68,12 +68,23 @@ export function NativeBrowserView({
     onLocationChange({url, canGoBack, canGoForward});
   }
 
-  // The load event reports single-page navigation on iOS, but also loads that never replaced the page.
+  // The load event also reports loads that never replaced the page, such as a stopped one.
   function refreshLocation(navigation: WebViewNavigation): void {
-    const origin = getWebOrigin(getPageUrl(navigation.url));
-    if (origin === getWebOrigin(committedUrl.current)) {
+    if (committedUrl.current === null) {
+      return;
+    }
+    const url = getPageUrl(navigation.url);
+    // iOS has no other event for single-page navigation.
+    const isSinglePageNavigation =
+      Platform.OS === 'ios' &&
+      getWebOrigin(url) === getWebOrigin(committedUrl.current);
+    if (url === committedUrl.current || isSinglePageNavigation) {
       commitLocation(navigation);
     }
+  }
+
+  function reportCrash(): void {
+    onFailure('crashed', committedUrl.current ?? request.url);
   }
 
   return (
@@ -113,10 +124,8 @@ export function NativeBrowserView({
           onFailure('insecure', nativeEvent.url);
         }
       }}
-      onContentProcessDidTerminate={() =>
-        onFailure('crashed', committedUrl.current)
-      }
-      onRenderProcessGone={() => onFailure('crashed', committedUrl.current)}
+      onContentProcessDidTerminate={reportCrash}
+      onRenderProcessGone={reportCrash}
       onOpenWindow={({nativeEvent}) => onUnhandledLink(nativeEvent.targetUrl)}
       onMessage={({nativeEvent}) =>
         onMessage(nativeEvent.data, getPageUrl(nativeEvent.url))

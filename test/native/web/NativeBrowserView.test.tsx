@@ -40,10 +40,11 @@ it.each([
 
 it('does not report the host of a load that never replaced the page', async () => {
   const {webView, onLocationChange} = await renderView();
+  webView.onLoadStart({nativeEvent: {url: PAGE_URL}});
 
   webView.onLoad({nativeEvent: {url: 'https://bank.example/'}});
 
-  expect(onLocationChange).not.toHaveBeenCalled();
+  expect(onLocationChange).toHaveBeenLastCalledWith({url: PAGE_URL});
 });
 
 it('reports single-page navigation on iOS after a redirect', async () => {
@@ -91,6 +92,23 @@ describe('on Android', () => {
     webView.onError({nativeEvent: {url: PAGE_URL, code: -2, description: ''}});
 
     expect(onFailure).toHaveBeenCalledWith('unreachable', PAGE_URL);
+  });
+
+  it('does not report a stopped first load as a page', async () => {
+    const {webView, onLocationChange} = await renderView();
+
+    webView.onLoad({nativeEvent: {url: PAGE_URL}});
+
+    expect(onLocationChange).not.toHaveBeenCalled();
+  });
+
+  it("keeps the page's URL after a stopped load on the same site", async () => {
+    const {webView, onLocationChange} = await renderView();
+    webView.onLoadStart({nativeEvent: {url: PAGE_URL}});
+
+    webView.onLoad({nativeEvent: {url: `${PAGE_URL}next`}});
+
+    expect(onLocationChange).toHaveBeenLastCalledWith({url: PAGE_URL});
   });
 
   it('reports the bad certificate of a link', async () => {
