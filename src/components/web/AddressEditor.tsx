@@ -1,10 +1,8 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {ActionRow} from '@/components/ui/ActionRow';
 import {PillButton} from '@/components/ui/PillButton';
 import {RowGroup} from '@/components/ui/RowGroup';
-import {useBackButton} from '@/hooks/useBackButton';
 import type {BrowserSession} from '@/services/web/BrowserSession';
 import {useTheme} from '@/theme/ThemeContext';
 import {sizes, spacing} from '@/theme/tokens';
@@ -24,7 +22,6 @@ export function AddressEditor({
   onClose,
 }: AddressEditorProps): ReactElement {
   const {colors} = useTheme();
-  useBackButton(useIsFocused(), onClose);
 
   function openUrl(url: string): void {
     onClose();

@@ -1,5 +1,7 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useBackButton} from '@/hooks/useBackButton';
 import {usePlatform} from '@/platform/PlatformContext';
 import type {
   BrowserContent,
@@ -23,6 +25,11 @@ export function PageBrowser({
 }: PageBrowserProps): ReactElement {
   const {BrowserView} = usePlatform().webBrowser;
   const [editedUrl, setEditedUrl] = useState<string | null>(null);
+
+  useBackButton(useIsFocused(), () =>
+    editedUrl === null ? session.handleBackButton() : setEditedUrl(null),
+  );
+
   return (
     <View style={styles.fill}>
       {/* If the view could be flattened, a change of aria-hidden would reattach the web view. */}

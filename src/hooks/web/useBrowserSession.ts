@@ -1,24 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {useStore} from 'zustand';
-import {useBackButton} from '@/hooks/useBackButton';
 import {useIsForeground} from '@/hooks/useIsForeground';
 import {usePlatform} from '@/platform/PlatformContext';
 import {BrowserSession} from '@/services/web/BrowserSession';
 import {subscribeToBrowsingDataClear} from '@/services/web/browsingData';
 
-/** Creates the Web tab's session and connects it to the network, the lifecycle and the back button. */
+/** Creates the Web tab's session and connects it to the network and the lifecycle. */
 export function useBrowserSession(): BrowserSession {
   const {networkState} = usePlatform();
   const [session] = useState(() => new BrowserSession(networkState));
-  const isStartPage = useStore(
-    session.store,
-    state => state.content.kind === 'start',
-  );
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-
-  useBackButton(isFocused && !isStartPage, () => session.handleBackButton());
 
   useEffect(() => {
     if (!isFocused || !isForeground) {

@@ -122,6 +122,17 @@ it("returns from the first page to the start page on Android's back button", asy
   expect(screen.getByText('Try a haptic page')).toBeOnTheScreen();
 });
 
+it("only closes the address editor on Android's back button, also after a tab change", async () => {
+  const platform = await openPage();
+  await pressControl(/^Web address:/);
+  await pressControl('Library', 'tab');
+  await pressControl('Web', 'tab');
+
+  await act(() => platform.pressBackButton());
+
+  expect(getAddressButton()).toBeOnTheScreen();
+});
+
 it("only leaves full screen on Android's back button during a full-screen video", async () => {
   const {webBrowser, pressBackButton} = await openPage();
   await act(() => webBrowser.reportDocumentState({isFullScreen: true}));
