@@ -115,6 +115,9 @@ async function captureSong({page, captureScreen}: SceneContext): Promise<void> {
     '[00:00.00]The sun goes down behind the hills, and all the evening bells are ringing',
   );
   await captureScreen('player-lyrics');
+  await openCaptionSheet(page);
+  await captureScreen('player-caption-file');
+  await closeSheet(page);
 
   await page.locator('video').dispatchEvent('error');
   await captureScreen('player-error');

@@ -8,12 +8,14 @@ import type {PlayerSession} from '@/hooks/player/usePlayerSession';
 interface CaptionListProps {
   session: PlayerSession;
   onPickFile(): void;
+  onRemoveFile(): void;
 }
 
 /** The content of the captions sheet. */
 export function CaptionList({
   session: {item, captions},
   onPickFile,
+  onRemoveFile,
 }: CaptionListProps): ReactElement {
   return (
     <>
@@ -28,10 +30,11 @@ export function CaptionList({
               onSelect={() => captions.selectCaptions(option.selection)}
             />
           ))}
+          <CaptionSizeRow />
         </RowGroup>
       )}
-      <RowGroup fill="tonalFill">
-        {!item.isSample && (
+      {!item.isSample && (
+        <RowGroup fill="tonalFill">
           <ActionRow
             icon="file-plus"
             title={captions.fileCues ? 'Choose another file' : 'Add a file'}
@@ -39,9 +42,16 @@ export function CaptionList({
             hasChevron
             onPress={onPickFile}
           />
-        )}
-        {captions.hasCaptions && <CaptionSizeRow />}
-      </RowGroup>
+          {captions.fileCues && (
+            <ActionRow
+              icon="file-minus"
+              title="Remove the file"
+              isDestructive
+              onPress={onRemoveFile}
+            />
+          )}
+        </RowGroup>
+      )}
     </>
   );
 }

@@ -68,7 +68,11 @@ export function PlayerSheets({session, mode}: PlayerSheetsProps): ReactElement {
         isOpen={openSheetName === 'captions'}
         onClose={closeSheet}
         onClosed={runPendingAction}>
-        <CaptionList session={session} onPickFile={pickCaptionFile} />
+        <CaptionList
+          session={session}
+          onPickFile={pickCaptionFile}
+          onRemoveFile={() => closeSheetBefore(captions.removeCaptionFile)}
+        />
       </BottomSheet>
       <FeelingGuideSheet
         isOpen={openSheetName === 'feelingGuide'}

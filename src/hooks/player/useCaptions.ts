@@ -5,6 +5,7 @@ import {usePlatform} from '@/platform/PlatformContext';
 import type {EmbeddedTextTrack} from '@/platform/videoView';
 import {
   attachCaptionFile,
+  deleteCaptionFile,
   loadCaptionFile,
 } from '@/services/captions/captionFiles';
 import {
@@ -26,6 +27,8 @@ export interface Captions {
   selectCaptions(selection: CaptionSelection): void;
   /** Opens the picker, attaches the file and shows the outcome. */
   pickCaptionFile(): Promise<void>;
+  /** Deletes the item's copy of the file and shows the outcome. */
+  removeCaptionFile(): Promise<void>;
 }
 
 function showCaptionError(error: unknown): void {
@@ -63,6 +66,16 @@ export function useCaptions(
     }
   }
 
+  async function removeCaptionFile(): Promise<void> {
+    try {
+      await deleteCaptionFile(platform.fileSystem, item.id);
+      setFileCues(null);
+      showSuccessMessage('Captions removed.');
+    } catch {
+      showErrorMessage("The caption file couldn't be removed.", 'Try again.');
+    }
+  }
+
   return {
     hasCaptions: fileCues !== null || textTracks.length > 0,
     options,
@@ -70,5 +83,6 @@ export function useCaptions(
     fileCues,
     selectCaptions,
     pickCaptionFile,
+    removeCaptionFile,
   };
 }

@@ -46,3 +46,10 @@ export async function attachCaptionFile(
     await fileSystem.deleteEntry(stagingUri);
   }
 }
+
+export function deleteCaptionFile(
+  fileSystem: FileSystem,
+  mediaId: string,
+): Promise<void> {
+  return fileSystem.deleteEntry(getItemFiles(fileSystem, mediaId).captionUri);
+}

@@ -35,6 +35,12 @@ async function openPlayerWithCaptions(content = SRT) {
   return platform;
 }
 
+async function removeCaptionFile() {
+  await openCaptionSheet();
+  await pressControl('Remove the file');
+  await finishTransition();
+}
+
 it('names each part of the Sample as it plays', async () => {
   await renderApp();
   await pressControl('Sample');
@@ -63,6 +69,22 @@ describe('a caption file', () => {
     await pressControl('Off', 'radio');
     await reopenPlayer();
     expect(screen.queryByText('First words')).toBeNull();
+  });
+
+  it('stays removed once removed', async () => {
+    await openPlayerWithCaptions();
+    await removeCaptionFile();
+    expect(screen.queryByText('First words')).toBeNull();
+    await reopenPlayer();
+    expect(screen.queryByText('First words')).toBeNull();
+  });
+
+  it('is kept, with a message, when its deletion fails', async () => {
+    const {fileSystem} = await openPlayerWithCaptions();
+    fileSystem.deleteEntry = () => Promise.reject(new Error('EIO'));
+    await removeCaptionFile();
+    expect(screen.getByText(/couldn't be removed/)).toBeOnTheScreen();
+    expect(screen.getByText('First words')).toBeOnTheScreen();
   });
 
   it('is drawn at the selected size', async () => {
