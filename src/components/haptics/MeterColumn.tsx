@@ -2,7 +2,8 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  type SharedValue,
+  useDerivedValue,
+  type DerivedValue,
 } from 'react-native-reanimated';
 import {useStore} from 'zustand';
 import {AppText} from '@/components/ui/AppText';
@@ -16,24 +17,48 @@ const SEGMENT_INDICES = Array.from(
   {length: SEGMENT_COUNT},
   (_, index) => index,
 );
+const PEAK_OPACITY = 0.5;
+
+function countSegments(level: number): number {
+  'worklet';
+  return Math.ceil((Math.round(100 * level) * SEGMENT_COUNT) / 100);
+}
 
 interface SegmentProps {
   index: number;
-  level: SharedValue<number>;
+  litCount: DerivedValue<number>;
+  peakCount: DerivedValue<number>;
   color: string;
 }
 
 const Segment = memo(function MeterSegment({
   index,
-  level,
+  litCount,
+  peakCount,
   color,
 }: SegmentProps): ReactElement {
   const unlitColor = useTheme().colors.tonalFill;
-  const colorStyle = useAnimatedStyle(() => {
-    const isLit = Math.round(100 * level.get()) > (100 * index) / SEGMENT_COUNT;
-    return {backgroundColor: isLit ? color : unlitColor};
-  });
+  const colorStyle = useAnimatedStyle(() =>
+    index < peakCount.get()
+      ? {
+          backgroundColor: color,
+          opacity: index < litCount.get() ? 1 : PEAK_OPACITY,
+        }
+      : {backgroundColor: unlitColor, opacity: 1},
+  );
   return <Animated.View style={[styles.segment, colorStyle]} />;
+});
+
+const PeakText = memo(function PeakTextView({
+  percent,
+}: {
+  percent: DerivedValue<number>;
+}): ReactElement {
+  return (
+    <AppText variant="caption" weight="medium" isCompact>
+      <Animated.Text>{percent}</Animated.Text>
+    </AppText>
+  );
 });
 
 interface MeterColumnProps {
@@ -43,7 +68,10 @@ interface MeterColumnProps {
   color: string;
 }
 
-/** The segments follow every tick on the UI thread; only the number renders, four times a second. */
+/**
+ * A peak meter: bright segments show the level, and the number and dim segments its recent peak.
+ * These update on the UI thread. Only the accessibility value renders, four times a second.
+ */
 export function MeterColumn({
   haptics,
   channel,
@@ -53,6 +81,16 @@ export function MeterColumn({
   const percent = useStore(haptics.sampledLevels, levels =>
     Math.round(100 * levels[channel]),
   );
+  const {peakLevels} = haptics;
+  const level = haptics.levels[channel];
+  const litCount = useDerivedValue(() => countSegments(level.get()));
+  const peakCount = useDerivedValue(() =>
+    countSegments(peakLevels.get()[channel]),
+  );
+  const peakPercent = useDerivedValue(() =>
+    Math.round(100 * peakLevels.get()[channel]),
+  );
+
   return (
     <View
       accessible
@@ -71,16 +109,15 @@ export function MeterColumn({
           style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="caption" weight="medium" isCompact>
-          {percent}
-        </AppText>
+        <PeakText percent={peakPercent} />
       </View>
       <View style={styles.segments}>
         {SEGMENT_INDICES.map(index => (
           <Segment
             key={index}
             index={index}
-            level={haptics.levels[channel]}
+            litCount={litCount}
+            peakCount={peakCount}
             color={color}
           />
         ))}

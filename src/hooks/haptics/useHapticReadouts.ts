@@ -21,8 +21,10 @@ const INITIAL_DIAGNOSTICS: HapticDiagnostics = {
 export interface HapticReadouts {
   /** 0 to 1. Set on every scheduler tick, for animation on the UI thread. */
   levels: PerChannel<SharedValue<number>>;
-  /** The same levels four times a second, for text. */
+  /** The same levels four times a second, for screen readers. */
   sampledLevels: ReadonlyStore<MeterLevels>;
+  /** The highest levels since the last sample, so never below `levels`. */
+  peakLevels: SharedValue<MeterLevels>;
   /** Updated four times a second. */
   diagnostics: ReadonlyStore<HapticDiagnostics>;
 }
@@ -35,22 +37,39 @@ interface ReadoutPublisher {
   flushText(): void;
 }
 
-function createPublisher(levels: HapticReadouts['levels']): ReadoutPublisher {
+function createPublisher(
+  levels: HapticReadouts['levels'],
+  peakLevels: HapticReadouts['peakLevels'],
+): ReadoutPublisher {
   const sampledLevels = createStore(() => SILENT_LEVELS);
   const diagnostics = createStore(() => INITIAL_DIAGNOSTICS);
   let latestLevels = SILENT_LEVELS;
   let latestDiagnostics = INITIAL_DIAGNOSTICS;
+  // Reading the shared value would block until the UI thread responds.
+  let latestPeaks = SILENT_LEVELS;
+
+  function publishPeaks(peaks: MeterLevels): void {
+    latestPeaks = peaks;
+    peakLevels.set(peaks);
+  }
+
   const textUpdate = createThrottle(() => {
+    publishPeaks(latestLevels);
     sampledLevels.setState(latestLevels, true);
     diagnostics.setState(latestDiagnostics, true);
   }, TEXT_INTERVAL_MS);
 
   return {
-    readouts: {levels, sampledLevels, diagnostics},
+    readouts: {levels, sampledLevels, peakLevels, diagnostics},
     publishLevels: nextLevels => {
       levels.bass.set(nextLevels.bass);
       levels.taps.set(nextLevels.taps);
       levels.main.set(nextLevels.main);
+      publishPeaks({
+        bass: Math.max(latestPeaks.bass, nextLevels.bass),
+        taps: Math.max(latestPeaks.taps, nextLevels.taps),
+        main: Math.max(latestPeaks.main, nextLevels.main),
+      });
       latestLevels = nextLevels;
       textUpdate.requestRun();
     },
@@ -70,7 +89,10 @@ export function useHapticReadouts(): ReadoutPublisher {
   const bass = useSharedValue(0);
   const taps = useSharedValue(0);
   const main = useSharedValue(0);
-  const [publisher] = useState(() => createPublisher({bass, taps, main}));
+  const peakLevels = useSharedValue(SILENT_LEVELS);
+  const [publisher] = useState(() =>
+    createPublisher({bass, taps, main}, peakLevels),
+  );
   useEffect(() => publisher.flushText, [publisher]);
   return publisher;
 }
