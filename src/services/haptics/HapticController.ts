@@ -77,7 +77,13 @@ export class HapticController {
     });
     this.subscriptions = [
       clock.subscribe(() => this.updateClaim()),
-      platform.appState.subscribe(() => this.updateClaim()),
+      platform.appState.subscribe(({isForeground}) => {
+        if (isForeground) {
+          // The system stops the engine in the background, and a restart at Play would lose the first events.
+          engine.prepareEngine();
+        }
+        this.updateClaim();
+      }),
       settings.subscribe(() => this.updateParameters()),
       engine.subscribeToEngineState(state => this.handleEngineState(state)),
       engine.subscribeToOutputRoute(route => {
@@ -113,7 +119,7 @@ export class HapticController {
       this.releaseEngine = null;
     } else if (!this.releaseEngine) {
       this.shownFailures.clear();
-      // The system stops the engine in the background.
+      // The system can also stop an idle engine.
       platform.hapticEngine.prepareEngine();
       this.releaseEngine = claimEngine(platform.hapticEngine, isOwner => {
         this.scheduler.setEnabled(isOwner);

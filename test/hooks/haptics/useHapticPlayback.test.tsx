@@ -43,6 +43,14 @@ describe('lifecycle', () => {
     });
   });
 
+  it('prepares the engine on a return to the app, before Play', async () => {
+    const {platform, engine} = await renderHaptics();
+    await act(() => platform.appState.setState({isForeground: false}));
+    engine.prepareEngine.mockClear();
+    await act(() => platform.appState.setState({isForeground: true}));
+    expect(engine.prepareEngine).toHaveBeenCalled();
+  });
+
   it('restarts the engine on Play after a return to the app', async () => {
     const {platform, engine, clock} = await playHaptics(500);
     await act(() => {
