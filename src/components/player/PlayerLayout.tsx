@@ -9,6 +9,7 @@ import {spacing} from '@/theme/tokens';
 import {AudioStage} from './AudioStage';
 import {DebugOverlay} from './DebugOverlay';
 import {FeelingTip} from './FeelingTip';
+import {LockableView} from './LockableView';
 import {PlayerBackdrop} from './PlayerBackdrop';
 import {PlayerControls} from './PlayerControls';
 import {PlayerHeader} from './PlayerHeader';
@@ -40,10 +41,12 @@ export function PlayerLayout({
         style={isInline && safeAreaMargins}
         contentContainerStyle={styles.content}>
         {isInline && <PlayerHeader session={session} mode={mode} />}
-        {isInline && !mode.isLocked && playback.isPlayable && (
-          <FeelingTip
-            onOpenGuide={() => mode.setOpenSheetName('feelingGuide')}
-          />
+        {isInline && playback.isPlayable && (
+          <LockableView isLocked={mode.isLocked}>
+            <FeelingTip
+              onOpenGuide={() => mode.setOpenSheetName('feelingGuide')}
+            />
+          </LockableView>
         )}
         <View style={[styles.stage, aspectRatio < 1 && styles.uprightStage]}>
           {item.kind === 'video' ? (

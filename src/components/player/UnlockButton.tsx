@@ -14,7 +14,6 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 import {AppText} from '@/components/ui/AppText';
 import {Icon} from '@/components/ui/Icon';
-import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useTheme} from '@/theme/ThemeContext';
 import {animations, radii, sizes, spacing} from '@/theme/tokens';
 
@@ -30,7 +29,6 @@ const UNLOCK_ACTIONS = [{name: 'activate', label: 'Unlock'}];
 export function UnlockButton({onUnlock}: {onUnlock(): void}): ReactElement {
   const {colors} = useTheme();
   const holdProgress = useSharedValue(0);
-  useAnnouncement('Touch lock is on');
 
   // Unlike Pressable, a gesture handler keeps working while a palm touches another part of the screen.
   const holdGesture = useLongPressGesture({

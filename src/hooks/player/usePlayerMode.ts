@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {useBackButton} from '@/hooks/useBackButton';
 import type {StackScreenProps} from '@/types/navigation';
 
@@ -67,7 +68,12 @@ export function usePlayerMode(aspectRatio: number): PlayerMode {
     isFullScreen,
     setIsFullScreen,
     isLocked,
-    setIsLocked,
+    setIsLocked: shouldLock => {
+      setIsLocked(shouldLock);
+      AccessibilityInfo.announceForAccessibility(
+        `Touch lock is ${shouldLock ? 'on' : 'off'}`,
+      );
+    },
     isDebugVisible,
     setIsDebugVisible,
     openSheetName,

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {openPlayer, playFor} from '../../support/playerActions';
 import {advanceTime, pressControl} from '../../support/renderApp';
 
@@ -16,13 +17,16 @@ describe('touch lock', () => {
     expect(hapticEngine.isVibrating()).toBe(true);
   });
 
-  it('unlocks by a screen-reader action', async () => {
+  it('unlocks by a screen-reader action, and announces it', async () => {
     await openPlayer();
     await pressControl('Touch lock');
     await fireEvent(queryButton('Hold to unlock'), 'accessibilityAction', {
       nativeEvent: {actionName: 'activate'},
     });
     expect(queryButton('Play')).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Touch lock is off',
+    );
   });
 });
 
