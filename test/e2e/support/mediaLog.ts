@@ -1,11 +1,15 @@
-/** Records, in the page, the position of the playing media element and the time of each click. */
+/** Records, in the page, the position of the playing media element and the time span of the last click's task. */
 export async function startMediaLog(page) {
   await page.evaluate(() => {
-    const mediaLog = {samples: [], clickTimesMs: []};
+    const mediaLog = {samples: [], lastClick: {}};
     window.mediaLog = mediaLog;
     document.addEventListener(
       'click',
-      () => mediaLog.clickTimesMs.push(performance.now()),
+      () => {
+        const click = {startMs: performance.now()};
+        mediaLog.lastClick = click;
+        setTimeout(() => (click.endMs = performance.now()));
+      },
       {capture: true},
     );
     setInterval(() => {
@@ -20,8 +24,9 @@ export async function startMediaLog(page) {
   });
 }
 
-export function getLastClickTimeMs(page) {
-  return page.evaluate(() => window.mediaLog.clickTimesMs.at(-1));
+export async function getLastClick(page) {
+  await page.waitForFunction(() => window.mediaLog.lastClick.endMs);
+  return page.evaluate(() => window.mediaLog.lastClick);
 }
 
 export function getMediaPositionMs(page) {
@@ -35,21 +40,23 @@ export async function waitForMediaPosition(page, positionMs) {
   );
 }
 
-/** The events that the engine received, each with the media element's `positionMs` at its start. */
-export async function listEventsInMediaTime(page) {
+/** The events that the engine received after `sinceMs`, each with the media element's `positionMs` at its start. */
+export async function listEventsInMediaTime(page, sinceMs) {
   const {samples, calls} = await page.evaluate(() => ({
     samples: window.mediaLog.samples,
     calls: window.tunefeltPreview.getEngineCalls(),
   }));
-  return calls.flatMap(call =>
-    call.events.map(event => {
-      const startMs = call.timeMs + event.delayMs;
-      const sample =
-        samples.find(({timeMs}) => timeMs >= startMs) ?? samples.at(-1);
-      return {
-        ...event,
-        positionMs: sample.positionMs + startMs - sample.timeMs,
-      };
-    }),
-  );
+  return calls
+    .filter(call => call.timeMs > sinceMs)
+    .flatMap(call =>
+      call.events.map(event => {
+        const startMs = call.timeMs + event.delayMs;
+        const sample =
+          samples.find(({timeMs}) => timeMs >= startMs) ?? samples.at(-1);
+        return {
+          ...event,
+          positionMs: sample.positionMs + startMs - sample.timeMs,
+        };
+      }),
+    );
 }
