@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MixSlider} from '@/components/ui/MixSlider';
-import type {HapticPlayback} from '@/hooks/haptics/useHapticPlayback';
+import type {HapticControls} from '@/hooks/haptics/useHapticController';
 import type {LayerLabelSet} from '@/theme/layerLabels';
 import {useTheme} from '@/theme/ThemeContext';
 import {radii, spacing} from '@/theme/tokens';
 import {HapticMeter} from './HapticMeter';
 
 interface MixCardProps {
-  haptics: HapticPlayback;
+  haptics: HapticControls;
   labelSet: LayerLabelSet;
   mix: number;
   /** Called on release. The steps of a drag go straight to `haptics`. */

@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useStore} from 'zustand';
+import {shallow} from 'zustand/shallow';
 import {usePlaybackAnnouncements} from '@/hooks/player/usePlaybackAnnouncements';
 import {
   usePlayerSession,
@@ -8,8 +9,7 @@ import {
 import {PlayerLayout} from './PlayerLayout';
 import {PlayerNotice} from './PlayerNotice';
 
-/** The Player of an item whose analysis is open. */
-export function ActivePlayer(options: PlayerSessionOptions): ReactElement {
+function ActivePlayerView(options: PlayerSessionOptions): ReactElement {
   const session = usePlayerSession(options);
   const {playback} = session;
   const hasFailed = useStore(
@@ -29,3 +29,17 @@ export function ActivePlayer(options: PlayerSessionOptions): ReactElement {
     <PlayerLayout session={session} />
   );
 }
+
+// The Player reads `lastPositionMs` only when it mounts, and then keeps writing it.
+function arePropsEqual(
+  {item: previousItem, ...previousProps}: PlayerSessionOptions,
+  {item, ...props}: PlayerSessionOptions,
+): boolean {
+  return (
+    shallow(previousProps, props) &&
+    shallow({...previousItem, lastPositionMs: item.lastPositionMs}, item)
+  );
+}
+
+/** The Player of an item whose analysis is open. */
+export const ActivePlayer = memo(ActivePlayerView, arePropsEqual);

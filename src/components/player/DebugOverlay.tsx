@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {AppText} from '@/components/ui/AppText';
-import type {HapticPlayback} from '@/hooks/haptics/useHapticPlayback';
+import type {HapticControls} from '@/hooks/haptics/useHapticController';
 import {usePlatform} from '@/platform/PlatformContext';
 import {overlayColors} from '@/theme/mediaOverlay';
 import {ThemeContext, themes} from '@/theme/ThemeContext';
@@ -13,7 +13,7 @@ import {radii, sizes, spacing} from '@/theme/tokens';
 export function DebugOverlay({
   haptics,
 }: {
-  haptics: HapticPlayback;
+  haptics: HapticControls;
 }): ReactElement {
   const insets = useSafeAreaInsets();
   const {operatingSystem} = usePlatform();

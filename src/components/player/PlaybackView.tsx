@@ -1,6 +1,8 @@
 import {useCallback, type ReactElement} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {useStore} from 'zustand';
+import {useKeepAwake} from '@/hooks/useKeepAwake';
+import {useSetting} from '@/hooks/useSetting';
 import {usePlatform} from '@/platform/PlatformContext';
 import type {VideoViewHandle} from '@/platform/videoView';
 import type {PlaybackController} from '@/services/playback/PlaybackController';
@@ -15,7 +17,7 @@ interface PlaybackViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Connects the platform's video view to a `PlaybackController`. */
+/** Connects the platform's video view to a `PlaybackController`, and keeps the screen awake while it plays. */
 export function PlaybackView({
   playback,
   uri,
@@ -26,6 +28,8 @@ export function PlaybackView({
 }: PlaybackViewProps): ReactElement {
   const {VideoView} = usePlatform();
   const {status, isLoaded, rate, loadAttempt} = useStore(playback.state);
+  const [keepAwake] = useSetting('keepAwake');
+  useKeepAwake(keepAwake && status === 'playing');
   const attachView = useCallback(
     (view: VideoViewHandle | null) => playback.attachView(view),
     [playback],

@@ -1,12 +1,13 @@
 import {useEffect, useMemo} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
 import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
 import type {AnalysisFile} from '@/formats/analysisFile';
 import {HapticTimeline} from '@/haptics/HapticTimeline';
 import {
-  useHapticPlayback,
-  type HapticPlayback,
-} from '@/hooks/haptics/useHapticPlayback';
+  useHapticController,
+  type HapticControls,
+} from '@/hooks/haptics/useHapticController';
 import {useMediaLibrary} from '@/hooks/library/useMediaLibrary';
 import {useSetting} from '@/hooks/useSetting';
 import type {PlaybackController} from '@/services/playback/PlaybackController';
@@ -27,7 +28,7 @@ export interface PlayerSession {
   loudnessOverview: number[];
   timeline: HapticTimeline;
   playback: PlaybackController;
-  haptics: HapticPlayback;
+  haptics: HapticControls;
   captions: Captions;
   /** The media time that is being felt, for drawing on the UI thread. */
   positionMs: SharedValue<number>;
@@ -49,7 +50,7 @@ export function usePlayerSession({
     durationMs: item.durationMs,
     startPositionMs: item.lastPositionMs,
   });
-  const haptics = useHapticPlayback({
+  const haptics = useHapticController({
     timeline,
     clock: playback.clock,
     mix: voiceBass,
@@ -58,7 +59,10 @@ export function usePlayerSession({
   });
   const shiftMs = useStore(haptics.diagnostics, state => state.scheduleShiftMs);
   const positionMs = usePositionValue(playback.clock, shiftMs);
-  const textTracks = useStore(playback.state, state => state.textTracks);
+  const textTracks = useStore(
+    playback.state,
+    useShallow(state => state.textTracks),
+  );
   const captions = useCaptions(item, textTracks);
 
   useEffect(

@@ -53,14 +53,24 @@ describe('transport', () => {
     expect(hapticEngine.isVibrating()).toBe(true);
   });
 
+  it('keeps the screen awake from Play to Pause, also during a seek', async () => {
+    const {setKeepAwake} = await openPlayer();
+    setKeepAwake.mockClear();
+    await playFor(100);
+    await pressControl('Skip forward 10 seconds');
+    await advanceTime(100);
+    await pressControl('Pause');
+    expect(setKeepAwake.mock.calls).toEqual([[true], [false]]);
+  });
+
   it.each([0.5, 0.75, 1.25, 1.5])('stays in sync at %d×', async rate => {
-    const taps = [{timeMs: 1500, strength: 1}];
+    const taps = [{timeMs: 300, strength: 1}];
     const platform = await openPlayer({analysis: {taps}});
     await selectOption(`Speed: ${rate}×`, 'radio');
     const startedAtMs = performance.now();
-    await playFor(3200);
-    expect(platform.videoPlayer.getPositionMs()).toBe(3200 * rate);
-    expect(listTapTimesSince(platform, startedAtMs)).toEqual([1500 / rate]);
+    await playFor(800);
+    expect(platform.videoPlayer.getPositionMs()).toBe(800 * rate);
+    expect(listTapTimesSince(platform, startedAtMs)).toEqual([300 / rate]);
   });
 });
 

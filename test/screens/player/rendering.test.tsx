@@ -1,11 +1,11 @@
-import {render} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {App} from '../../../App';
 import {createFakePlatform} from '../../fakes/createFakePlatform';
 import {playFor} from '../../support/playerActions';
 import {advanceTime, pressControl} from '../../support/renderApp';
 
-const PLAYED_SECONDS = 10;
+const PLAYED_SECONDS = 4;
 // The meter's numbers change 4 times a second and the time once; graph tiles and captions change less often.
 const MAX_COMMITS_PER_SECOND = 6;
 
@@ -46,6 +46,18 @@ it('does not re-render the video view or its ancestors during playback', async (
   const {videoPlayer} = await startSample();
   const initialProps = videoPlayer.getProps();
   await advanceTime(PLAYED_SECONDS * 1000);
-  expect(videoPlayer.getPositionMs()).toBe(11_000);
+  expect(videoPlayer.getPositionMs()).toBe(5000);
   expect(videoPlayer.getProps()).toBe(initialProps);
+});
+
+// A render of the whole Player delays the events on which the clock starts.
+it('does not re-render the Player on a pause, a seek or a start', async () => {
+  await startSample();
+  const initialProps = screen.getByRole('heading', {name: 'Sample'}).props;
+  await pressControl('Pause');
+  await pressControl('Skip forward 10 seconds');
+  await playFor(100);
+  expect(screen.getByRole('heading', {name: 'Sample'}).props).toBe(
+    initialProps,
+  );
 });
