@@ -35,6 +35,16 @@ std::vector<float> computeMovingExtremum(std::span<const float> values, std::siz
   return extrema;
 }
 
+template <typename Selector>
+float getExtremumAround(std::span<const float> values, std::size_t index, OffsetRange range,
+                        Selector selectExtremum) {
+  float extremum = getValueAtOffset(values, index, range.last);
+  for (int offset = range.first; offset < range.last; ++offset) {
+    extremum = selectExtremum(extremum, getValueAtOffset(values, index, offset));
+  }
+  return extremum;
+}
+
 }  // namespace
 
 std::vector<float> computeMovingMean(std::span<const float> values, std::size_t radius) {
@@ -82,12 +92,12 @@ float getMeanAround(std::span<const float> values, std::size_t index, OffsetRang
   return sum / static_cast<float>(range.last - range.first + 1);
 }
 
+float getMinimumAround(std::span<const float> values, std::size_t index, OffsetRange range) {
+  return getExtremumAround(values, index, range, std::ranges::min);
+}
+
 float getMaximumAround(std::span<const float> values, std::size_t index, OffsetRange range) {
-  float maximum = getValueAtOffset(values, index, range.last);
-  for (int offset = range.first; offset < range.last; ++offset) {
-    maximum = std::max(maximum, getValueAtOffset(values, index, offset));
-  }
-  return maximum;
+  return getExtremumAround(values, index, range, std::ranges::max);
 }
 
 }  // namespace tunefelt

@@ -34,6 +34,7 @@ struct OffsetRange {
 
 // Statistics of getValueAtOffset over `range`.
 float getMeanAround(std::span<const float> values, std::size_t index, OffsetRange range);
+float getMinimumAround(std::span<const float> values, std::size_t index, OffsetRange range);
 float getMaximumAround(std::span<const float> values, std::size_t index, OffsetRange range);
 
 }  // namespace tunefelt

@@ -41,8 +41,6 @@ void AttackExtractor::extractFrame(std::span<const float> samples, AttackFeature
     ratios[index] = (after + kFirstMsBonus * energies_[kBeforeMs + index]) / (before + kMinEnergy);
   }
   const auto greatest = std::max_element(ratios.begin(), ratios.end());
-  features.differenceEnergy.push_back(cumulativeEnergies[kBeforeMs + kFrameDurationMs] -
-                                      cumulativeEnergies[kBeforeMs]);
   features.powerRatio.push_back(*greatest);
   features.offsetMs.push_back(
       static_cast<std::int8_t>(greatest - ratios.begin() - kFrameDurationMs / 2));

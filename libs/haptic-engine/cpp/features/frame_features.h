@@ -15,6 +15,8 @@ using FrameSeries = std::vector<float>;
 struct WidebandFeatures {
   // Mean square of the samples.
   FrameSeries power;
+  // Power weighted by the square of the frequency.
+  FrameSeries brightness;
   // Rise in log power, weighted towards the bands in which drums stand out of a mix.
   FrameSeries percussiveFlux;
   // Power below 110 Hz.
@@ -48,7 +50,6 @@ struct NarrowbandFeatures {
 
 // From the envelope of the waveform's first difference, which emphasises the treble.
 struct AttackFeatures {
-  FrameSeries differenceEnergy;
   // Power after the frame's steepest rise, divided by the power before it.
   FrameSeries powerRatio;
   // Time of the rise, relative to the frame's time.

@@ -106,6 +106,10 @@ void WidebandExtractor::extractFrame(std::span<const float> bins, float maskingF
   };
 
   const float power = sumOverRange(kParameters.fullRange, loadPower);
+  const float brightness = sumOverRange(kParameters.fullRange, [&](std::size_t band) {
+    const Float4 frequency = static_cast<float>(band) + Float4{0, 1, 2, 3};
+    return frequency * frequency * loadPower(band);
+  });
   const float percussiveFlux = sumOverRange(kParameters.fullRange, [&](std::size_t band) {
     return loadFloat4(&fluxWeights_[band]) *
            computeLogRise(loadPower(band), loadReference(band), maskingFloor);
@@ -123,6 +127,7 @@ void WidebandExtractor::extractFrame(std::span<const float> bins, float maskingF
   const float sonorantPower = sumOverRange(kParameters.sonorantRange, loadPower) - bands[0];
 
   features.power.push_back(power + kMinPower);
+  features.brightness.push_back(brightness);
   features.percussiveFlux.push_back(percussiveFlux);
   features.kickPower.push_back(bands[0] + maskingFloor);
   features.trebleLevel.push_back(trebleLevelSum / kParameters.trebleRange.getBandCount());

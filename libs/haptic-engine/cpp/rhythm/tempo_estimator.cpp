@@ -26,8 +26,9 @@ struct TempoParameters {
   // Triple metre is rarer, and its shorter lags lose less to the window.
   float tripleWeight = 0.92f;
   // A period at which nothing repeats, as when every other beat is silent, keeps this share of its
-  // metre's correlation. Its own correlation restores the rest.
-  float unplayedShare = 0.5f;
+  // metre's correlation. Its own correlation, times ownLagGain, restores the rest.
+  float unplayedShare = 0.2f;
+  float ownLagGain = 3;
   // Listeners prefer the metrical level nearest this tempo.
   float preferredBpm = 125;
   float preferenceWidthOctaves = 0.7f;
@@ -101,7 +102,8 @@ float computeClarity(std::span<const float> autocorrelation, float period) {
   const float triple = averageMultiples(autocorrelation, period, kParameters.tripleMultiples);
   const float metre = std::max({duple, kParameters.tripleWeight * triple, 0.0f});
   const float ownLag = std::max(interpolateLag(autocorrelation, period), 0.0f);
-  const float correlation = std::min(metre, kParameters.unplayedShare * metre + ownLag);
+  const float correlation =
+      std::min(metre, kParameters.unplayedShare * metre + kParameters.ownLagGain * ownLag);
   return autocorrelation[0] > 0 ? correlation / autocorrelation[0] : 0;
 }
 

@@ -11,9 +11,9 @@ namespace {
 
 struct SteadySoundParameters {
   // Either range suffices, since the other may include the start or the end of the sound.
-  std::array<OffsetRange, 2> ranges{{{-18, 0}, {-4, 14}}};
-  // Levels are triangular sums over 100 ms, which is several periods of the lowest notes.
-  int smoothingRadius = 4;
+  std::array<OffsetRange, 2> ranges{{{-16, 2}, {-4, 14}}};
+  // Levels are triangular sums over 60 ms: longer than a pitch period, shorter than a drum stroke.
+  int smoothingRadius = 2;
   int hopSize = 2;
   // 1.1 dB.
   float maxLevelRatio = 1.3f;
@@ -45,8 +45,9 @@ bool hasSteadyLevel(const FrameSeries& series, std::size_t frame, OffsetRange ra
 
 bool isWithinSteadySound(const FrameFeatures& features, std::size_t frame) {
   return std::ranges::any_of(kParameters.ranges, [&](OffsetRange range) {
-    return hasSteadyLevel(features.wideband.power, frame, range) &&
-           hasSteadyLevel(features.attack.differenceEnergy, frame, range);
+    return static_cast<int>(frame) + range.first >= 0 &&
+           hasSteadyLevel(features.wideband.power, frame, range) &&
+           hasSteadyLevel(features.wideband.brightness, frame, range);
   });
 }
 

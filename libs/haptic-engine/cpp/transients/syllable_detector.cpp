@@ -17,10 +17,17 @@ struct SyllableParameters {
   int vowelOffset = 2;
   float minVowelLoudness = 0.2f;
   float minSonority = 0.3f;
+  // Its power exceeds that of a frame in this range, unlike that of a fading downward sweep.
+  OffsetRange consonantRange{-5, 0};
   // No syllable is shorter than this many frames.
   std::size_t suppressionRadius = 7;
 };
 constexpr SyllableParameters kParameters;
+
+bool hasPowerRise(const FrameSeries& power, std::size_t frame) {
+  return getValueAtOffset(power, frame, kParameters.vowelOffset) >
+         getMinimumAround(power, frame, kParameters.consonantRange);
+}
 
 // 1. Smooth the loudness of the formant range, and take its rise.
 // 2. Keep the peaks of the rise that exceed minRise and lead into a vowel.
@@ -43,7 +50,7 @@ std::vector<std::size_t> detectVowelOnsets(const Measurements& measurements, flo
                       {kParameters.vowelOffset - 1, kParameters.vowelOffset + 1});
     if (rise[frame] > minRise * peakLoudness &&
         vowelLoudness > kParameters.minVowelLoudness * peakLoudness &&
-        sonority > kParameters.minSonority) {
+        sonority > kParameters.minSonority && hasPowerRise(measurements.wideband.power, frame)) {
       vowelRise[frame] = rise[frame];
     }
   }

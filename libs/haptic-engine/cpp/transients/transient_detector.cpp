@@ -49,6 +49,8 @@ struct AttackParameters {
   // A window shows an attack early, so the frame after a detection is searched too.
   std::size_t searchFrameCount = 2;
   OffsetRange addedPowerRange{0, 2};
+  // A dense mix seems to add power in every frame. The least value in this range is subtracted.
+  OffsetRange baselineRange{-10, 10};
   // Noise stays below this ratio.
   float minPowerRatio = 2.5f;
   // A sound that is struck or plucked exceeds this one.
@@ -77,8 +79,10 @@ int estimateOnsetTimeMs(const AttackFeatures& attack, std::size_t frame, int lat
 
 // The RMS amplitude of the sound that starts near `frame`, without the sounds that continue.
 float measureAddedAmplitude(const FrameFeatures& features, std::size_t frame) {
+  const FrameSeries& addedPower = features.narrowband.addedPower;
   return std::sqrt(
-      getMaximumAround(features.narrowband.addedPower, frame, kAttack.addedPowerRange) +
+      getMaximumAround(addedPower, frame, kAttack.addedPowerRange) -
+      getMinimumAround(addedPower, frame, kAttack.baselineRange) +
       getMaximumAround(features.wideband.addedTreblePower, frame, kAttack.addedPowerRange));
 }
 
