@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef, type ComponentRef, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Row} from '@/components/ui/Row';
 import {RowGroup} from '@/components/ui/RowGroup';
@@ -18,6 +19,8 @@ export function StartPage({
   onOpenUrl(url: string): void;
 }): ReactElement {
   const {supportsHaptics} = useDeviceCheck();
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  useScrollToTop(scrollView);
   return (
     <>
       <TabHeader title="Web" />
@@ -26,6 +29,7 @@ export function StartPage({
       </AddressForm>
       <OfflineNotice />
       <ScrollView
+        ref={scrollView}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}>
