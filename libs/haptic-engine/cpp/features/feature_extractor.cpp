@@ -59,6 +59,9 @@ FrameFeatures FeatureExtractor::finishExtraction() {
   return std::move(features_);
 }
 
+// For each frame whose window and lookahead are complete:
+// 1. Let the masking floor decay, and raise it for the samples that no earlier frame has seen.
+// 2. Extract the features.
 void FeatureExtractor::extractPendingFrames() {
   std::span<const float> remaining = pendingSamples_;
   const std::size_t requiredSize = kMaxWindowSize + kMasking.lookaheadSize;
