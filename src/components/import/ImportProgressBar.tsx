@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useDerivedValue, withTiming} from 'react-native-reanimated';
 import {LoudnessBars} from '@/components/timeline/LoudnessBars';
 import {AppText} from '@/components/ui/AppText';
-import {animations, spacing} from '@/theme/tokens';
+import {spacing} from '@/theme/tokens';
 
 const LEVEL_COUNT = 120;
 
@@ -15,9 +14,6 @@ const WAVE_LEVELS = Array.from({length: LEVEL_COUNT}, (_, index) => {
 });
 
 export function ImportProgressBar({percent}: {percent: number}): ReactElement {
-  const filledFraction = useDerivedValue(() =>
-    withTiming(percent / 100, animations.fade),
-  );
   return (
     <View
       accessible
@@ -30,7 +26,7 @@ export function ImportProgressBar({percent}: {percent: number}): ReactElement {
       <AppText variant="display" isCentered isCompact>
         {`${percent}%`}
       </AppText>
-      <LoudnessBars levels={WAVE_LEVELS} filledFraction={filledFraction} />
+      <LoudnessBars levels={WAVE_LEVELS} filledFraction={percent / 100} />
     </View>
   );
 }

@@ -13,8 +13,8 @@ import {formatDuration} from '@/utils/formatDuration';
 import {ARTWORK_WIDTH, ImportLayout} from './ImportLayout';
 import {ImportProgressBar} from './ImportProgressBar';
 
-// Lets the bar's animation reach 100%.
-const COMPLETION_DELAY_MS = 350;
+// Keeps 100% visible before Player replaces the screen.
+const COMPLETION_DELAY_MS = 200;
 
 const PHASE_TEXTS: Record<ImportPhase, string> = {
   waiting: 'Waiting for your other imports',
@@ -36,11 +36,8 @@ export function ImportProgressView({
   onMinimise,
 }: ImportProgressViewProps): ReactElement {
   const {thumbnailUri} = useMediaUris(item);
-  const {phase = 'waiting', percent = 0} = useImportProgress(item.id) ?? {};
   const isReady = item.analysisState === 'ready';
   const completeImport = useEffectEvent(onComplete);
-  // The other phases often last only a few milliseconds.
-  useAnnouncement(phase === 'analysing' ? PHASE_TEXTS.analysing : null);
 
   useEffect(() => {
     if (isReady) {
@@ -65,11 +62,29 @@ export function ImportProgressView({
           {item.durationMs > 0 && ` · ${formatDuration(item.durationMs)}`}
         </AppText>
       </View>
+      <ImportStatus mediaId={item.id} isReady={isReady} />
+    </ImportLayout>
+  );
+}
+
+interface ImportStatusProps {
+  mediaId: string;
+  isReady: boolean;
+}
+
+/** A component of its own, so that a progress step does not render the whole screen. */
+function ImportStatus({mediaId, isReady}: ImportStatusProps): ReactElement {
+  const {phase = 'waiting', percent = 0} = useImportProgress(mediaId) ?? {};
+  // The other phases often last only a few milliseconds.
+  useAnnouncement(phase === 'analysing' ? PHASE_TEXTS.analysing : null);
+
+  return (
+    <>
       <ImportProgressBar percent={isReady ? 100 : percent} />
       <AppText color="secondaryText" isCentered>
         {isReady ? 'Ready to feel' : PHASE_TEXTS[phase]}
       </AppText>
-    </ImportLayout>
+    </>
   );
 }
 
