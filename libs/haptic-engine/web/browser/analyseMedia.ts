@@ -1,7 +1,7 @@
-import {AudioSampleSink} from 'mediabunny';
 import {MediaError} from '@/types/MediaError';
 import type {HapticCoreSource} from '../wasm/HapticCore';
 import {WasmAnalyser} from '../wasm/WasmAnalyser';
+import {decodeAudio} from './decodeAudio';
 import {openMediaInput} from './mediaInput';
 
 export interface AnalysisOptions {
@@ -22,18 +22,8 @@ export async function analyseMedia(
   });
   let reportedPercent = -1;
 
-  for await (const sample of new AudioSampleSink(audioTrack).samples()) {
-    const samples = new Float32Array(
-      sample.numberOfFrames * sample.numberOfChannels,
-    );
-    sample.copyTo(samples, {planeIndex: 0, format: 'f32'});
-    sample.close();
-    analyser.appendPcm({
-      samples,
-      sampleRateHz: sample.sampleRate,
-      channelCount: sample.numberOfChannels,
-      timestampUs: sample.microsecondTimestamp,
-    });
+  for await (const chunk of await decodeAudio(audioTrack)) {
+    analyser.appendPcm(chunk);
     if (analyser.getProgressPercent() > reportedPercent) {
       reportedPercent = analyser.getProgressPercent();
       onProgress(reportedPercent);
