@@ -2,7 +2,24 @@ import type {DirectoryEntry, FileSystem} from '@/platform/fileSystem';
 import type {SimulatedDevice} from '../simulatedDevice';
 import {readFile} from './browserFiles';
 import {STORAGE_URI} from './storagePaths';
-import {locateEntry, openDirectory, writeStoredFile} from './storedFiles';
+import {
+  locateEntry,
+  openDirectory,
+  openFile,
+  writeStoredFile,
+} from './storedFiles';
+
+declare global {
+  // Browsers implement this method, but TypeScript's DOM types lack it.
+  interface FileSystemFileHandle {
+    move(parent: FileSystemDirectoryHandle, name: string): Promise<void>;
+  }
+}
+
+const COPY_BLOCK_SIZE_BYTES = 16 * 1024 * 1024;
+
+// A browser's file is empty until its stream closes, whereas a phone's grows during a copy.
+const copiedBytesByUri = new Map<string, number>();
 
 /** Resolves with null when `operation` fails because its entry does not exist. */
 async function ignoreMissingEntry<Result>(
@@ -39,7 +56,18 @@ async function copyFile(
   sourceUri: string,
   destinationUri: string,
 ): Promise<void> {
-  await writeStoredFile(destinationUri, await readFile(sourceUri));
+  const source = await readFile(sourceUri);
+  const destination = await openFile(destinationUri, {create: true});
+  const stream = await destination.createWritable();
+  try {
+    for (let start = 0; start < source.size; start += COPY_BLOCK_SIZE_BYTES) {
+      copiedBytesByUri.set(destinationUri, start);
+      await stream.write(source.slice(start, start + COPY_BLOCK_SIZE_BYTES));
+    }
+    await stream.close();
+  } finally {
+    copiedBytesByUri.delete(destinationUri);
+  }
 }
 
 export function createBrowserFileSystem(device: SimulatedDevice): FileSystem {
@@ -55,7 +83,9 @@ export function createBrowserFileSystem(device: SimulatedDevice): FileSystem {
     listDirectory: async uri =>
       (await ignoreMissingEntry(listEntries(uri))) ?? [],
     getFileSize: async uri =>
-      (await ignoreMissingEntry(readFile(uri)))?.size ?? null,
+      copiedBytesByUri.get(uri) ??
+      (await ignoreMissingEntry(readFile(uri)))?.size ??
+      null,
     readBytes: async (uri, position, length) => {
       const range = (await readFile(uri)).slice(position, position + length);
       return new Uint8Array(await range.arrayBuffer());
@@ -64,8 +94,8 @@ export function createBrowserFileSystem(device: SimulatedDevice): FileSystem {
     writeText: writeStoredFile,
     copyFile,
     moveFile: async (sourceUri, destinationUri) => {
-      await copyFile(sourceUri, destinationUri);
-      await removeEntry(sourceUri);
+      const {parent, name} = await locateEntry(destinationUri);
+      await (await openFile(sourceUri)).move(parent, name);
     },
     deleteEntry: async uri => {
       await ignoreMissingEntry(removeEntry(uri));

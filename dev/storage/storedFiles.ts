@@ -22,19 +22,23 @@ export async function locateEntry(uri: string): Promise<EntryLocation> {
   };
 }
 
-export async function readStoredFile(uri: string): Promise<File> {
+export async function openFile(
+  uri: string,
+  options?: FileSystemGetFileOptions,
+): Promise<FileSystemFileHandle> {
   const {parent, name} = await locateEntry(uri);
-  return (await parent.getFileHandle(name)).getFile();
+  return parent.getFileHandle(name, options);
+}
+
+export async function readStoredFile(uri: string): Promise<File> {
+  return (await openFile(uri)).getFile();
 }
 
 export async function writeStoredFile(
   uri: string,
   content: FileSystemWriteChunkType,
 ): Promise<void> {
-  const {parent, name} = await locateEntry(uri);
-  const stream = await (
-    await parent.getFileHandle(name, {create: true})
-  ).createWritable();
+  const stream = await (await openFile(uri, {create: true})).createWritable();
   await stream.write(content);
   await stream.close();
 }
