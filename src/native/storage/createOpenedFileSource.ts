@@ -1,3 +1,4 @@
+import {stat, type StatResultT} from '@dr.pogodin/react-native-fs';
 import {Linking, Platform} from 'react-native';
 import type {FilePickers, PickedFile} from '@/platform/filePickers';
 import {createEmitter} from '@/utils/createEmitter';
@@ -17,6 +18,22 @@ function getFileName(uri: string): string | null {
   }
 }
 
+/** Resolves with null unless the URI's provider has a file path, as Android's media store does. */
+async function statContent(uri: string): Promise<StatResultT | null> {
+  return uri.startsWith('content://') ? stat(uri).catch(() => null) : null;
+}
+
+async function describeOpenedFile(uri: string): Promise<PickedFile> {
+  const content = await statContent(uri);
+  return {
+    uri,
+    name:
+      getFileName(uri) ?? content?.originalFilepath.split('/').pop() ?? null,
+    sizeBytes: content?.size ?? null,
+    isTemporaryCopy: isOpenedFileCopy(uri),
+  };
+}
+
 /** Receives files from other apps, and holds them until there is a subscriber. */
 export function createOpenedFileSource(): Pick<
   FilePickers,
@@ -32,17 +49,12 @@ export function createOpenedFileSource(): Pick<
     }
   }
 
-  function receiveUri(uri: string | null | undefined): void {
+  async function receiveUri(uri: string | null | undefined): Promise<void> {
     if (!uri || !OPENED_FILE_URI_PATTERN.test(uri)) {
       return;
     }
     hasReceivedFile = true;
-    undeliveredFiles.push({
-      uri,
-      name: getFileName(uri),
-      sizeBytes: null,
-      isTemporaryCopy: isOpenedFileCopy(uri),
-    });
+    undeliveredFiles.push(await describeOpenedFile(uri));
     deliverFiles();
   }
 

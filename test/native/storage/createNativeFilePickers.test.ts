@@ -1,4 +1,4 @@
-import {readDir, unlink} from '@dr.pogodin/react-native-fs';
+import {readDir, stat, unlink} from '@dr.pogodin/react-native-fs';
 import {pick} from '@react-native-documents/picker';
 import {Linking, Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
@@ -8,6 +8,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/var/app/Documents',
   TemporaryDirectoryPath: '/var/app/tmp',
   readDir: jest.fn(),
+  stat: jest.fn().mockRejectedValue(new Error('File does not exist')),
   unlink: jest.fn(),
 }));
 jest.mock('@react-native-documents/picker', () => ({
@@ -120,6 +121,19 @@ describe('an opened file', () => {
     },
   );
 
+  it("has the name and size that Android's media store reports", async () => {
+    stat.mockResolvedValueOnce({
+      originalFilepath: '/storage/emulated/0/Music/100% hit.mp3',
+      size: 7,
+    });
+
+    const pickers = await launchPickers({initialUri: 'content://media/42'});
+
+    expect(collectOpenedFiles(pickers)).toMatchObject([
+      {name: '100% hit.mp3', sizeBytes: 7},
+    ]);
+  });
+
   it('is delivered only once', async () => {
     const pickers = await launchPickers({initialUri: 'content://media/42'});
     collectOpenedFiles(pickers);
@@ -131,7 +145,7 @@ describe('an opened file', () => {
     const files = collectOpenedFiles(await launchPickers());
     const [, emitUrlEvent] = Linking.addEventListener.mock.calls[0];
 
-    emitUrlEvent({url: 'content://media/42'});
+    await emitUrlEvent({url: 'content://media/42'});
 
     expect(files).toMatchObject([{uri: 'content://media/42'}]);
   });
