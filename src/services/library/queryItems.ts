@@ -28,7 +28,7 @@ const SORT_RULES: Record<
 };
 
 /** Items with equal keys keep their order. */
-export function sortItems(items: MediaItem[], order: SortOrder): MediaItem[] {
+function sortByKey(items: MediaItem[], order: SortOrder): MediaItem[] {
   const {getKey, direction} = SORT_RULES[order];
   return items
     .map(item => ({item, key: getKey(item)}))
@@ -39,6 +39,17 @@ export function sortItems(items: MediaItem[], order: SortOrder): MediaItem[] {
       return first.key < second.key ? -direction : direction;
     })
     .map(({item}) => item);
+}
+
+/** Every order starts with new imports, so that their progress or failure is in view. */
+export function sortItems(items: MediaItem[], order: SortOrder): MediaItem[] {
+  const sortedItems = sortByKey(items, order);
+  return order === 'recent'
+    ? sortedItems
+    : [
+        ...sortedItems.filter(item => item.analysisState !== 'ready'),
+        ...sortedItems.filter(item => item.analysisState === 'ready'),
+      ];
 }
 
 /** Keeps the items whose title contains every word of `query`. */

@@ -18,6 +18,16 @@ it.each([
   expect(listTitles(sortItems(ITEMS, order))).toEqual(expected);
 });
 
+it.each(['title', 'duration'])(
+  'puts an unfinished import first when sorting by %s',
+  order => {
+    const readyItem = {title: 'A', durationMs: 9000, analysisState: 'ready'};
+    const pendingItem = {title: 'Z', durationMs: 0, analysisState: 'pending'};
+
+    expect(sortItems([readyItem, pendingItem], order)[0]).toBe(pendingItem);
+  },
+);
+
 it.each([
   ['ignores case and accents', 'ETE', ['Été (live)']],
   ['matches words in any order', '10 tra', ['Track 10']],
