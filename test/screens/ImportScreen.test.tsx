@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {createFakePlatform} from '../fakes/createFakePlatform';
 import {listContainerFileNames} from '../support/launchLibrary';
@@ -71,6 +71,18 @@ describe('during an analysis', () => {
     await act(() => analysis.reportProgress(62));
 
     expect(screen.getByRole('progressbar')).toHaveTextContent('62%');
+  });
+
+  it('fills the bars to the percentage without a delay', async () => {
+    const bars = screen.getByRole('progressbar').children.at(-1);
+    await fireEvent(bars, 'layout', {nativeEvent: {layout: {width: 100}}});
+
+    await act(() => analysis.reportProgress(62));
+    await advanceTime(50);
+
+    expect(bars.children.at(-1)).toHaveAnimatedStyle({
+      transform: [{translateX: 62 - 100}],
+    });
   });
 
   it('keeps the screen awake until it ends', async () => {
