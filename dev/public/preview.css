@@ -15,6 +15,12 @@ html {
   display: none;
 }
 
+/* On a phone a covered screen keeps its layout, so its list keeps its rows and scroll offset. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone draws no focus ring around a text field. */
 body > div input {
   outline: none;

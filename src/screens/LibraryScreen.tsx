@@ -68,6 +68,7 @@ export function LibraryScreen({
       {hasImports || isSearching ? (
         <MediaList
           items={visibleItems}
+          query={query}
           header={
             isSearching ? undefined : <ImportsHeader {...pinnedContent} />
           }

@@ -1,6 +1,13 @@
-import {FlashList} from '@shopify/flash-list';
-import {useCallback, useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
 import {spacing} from '@/theme/tokens';
 import type {MediaItem} from '@/types/media';
 import type {ItemAction} from './ItemActionModals';
@@ -11,6 +18,8 @@ const FIXED_SCROLL_OFFSET = {disabled: true};
 
 interface MediaListProps {
   items: MediaItem[];
+  /** The list scrolls to its top when this changes. */
+  query: string | null;
   header?: ReactElement;
   emptyContent: ReactElement;
   onOpenItem(item: MediaItem): void;
@@ -20,14 +29,17 @@ interface MediaListProps {
 /** At most one row is swiped open at a time. */
 export function MediaList({
   items,
+  query,
   header,
   emptyContent,
   onOpenItem,
   onItemAction,
 }: MediaListProps): ReactElement {
   const [swipedId, setSwipedId] = useState<string | null>(null);
-  // In a collapsed list every row measures 0, so FlashList would render all of them.
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const listRef = useRef<FlashListRef<MediaItem>>(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop({animated: false}), [query]);
 
   const updateSwipedId = useCallback((mediaId: string, isSwiped: boolean) => {
     if (isSwiped) {
@@ -52,34 +64,32 @@ export function MediaList({
   );
 
   return (
-    <View
-      style={styles.list}
-      onLayout={event => setIsCollapsed(event.nativeEvent.layout.height === 0)}>
-      <FlashList
-        data={isCollapsed ? [] : items}
-        keyExtractor={item => item.id}
-        renderItem={({item}) => (
-          <MediaRow
-            item={item}
-            isSwiped={item.id === swipedId}
-            onSwipedChange={updateSwipedId}
-            onOpen={openItem}
-            onAction={startAction}
-          />
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={items.length === 0 ? emptyContent : null}
-        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-        onScrollBeginDrag={() => setSwipedId(null)}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
-    </View>
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({item}) => (
+        <MediaRow
+          item={item}
+          isSwiped={item.id === swipedId}
+          onSwipedChange={updateSwipedId}
+          onOpen={openItem}
+          onAction={startAction}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyContent}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      onScrollBeginDrag={() => {
+        setSwipedId(null);
+        Keyboard.dismiss();
+      }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  list: {flex: 1},
   content: {paddingBottom: spacing.lg},
 });
