@@ -23,7 +23,7 @@ const DRUM_SHARPNESS = 0.7;
 // A duller tap is hard to tell from the rumble.
 const MIN_TAP_SHARPNESS = 0.4;
 
-export interface ByteSource {
+interface ByteSource {
   sizeBytes: number;
   readBytes(position: number, length: number): Promise<Uint8Array>;
 }

@@ -8,7 +8,7 @@ export interface Cue {
   text: string;
 }
 
-export type CaptionErrorReason = 'tooLarge' | 'notUtf8' | 'noCues' | 'damaged';
+type CaptionErrorReason = 'tooLarge' | 'notUtf8' | 'noCues' | 'damaged';
 
 export class CaptionError extends Error {
   readonly reason: CaptionErrorReason;

@@ -38,7 +38,7 @@ export interface SchedulerStatistics {
 
 export type SchedulerFailure = 'engineUnavailable' | 'timelineUnreadable';
 
-export interface SchedulerOptions {
+interface SchedulerOptions {
   engine: EventSink;
   timeline: HapticTimeline;
   clock: MediaClock;

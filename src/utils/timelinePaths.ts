@@ -1,7 +1,7 @@
 import {clampValue} from './clampValue';
 
 /** The members of `TimelineFrames` that are drawn. */
-export interface GraphFrames {
+interface GraphFrames {
   startFrameIndex: number;
   mainIntensity: ArrayLike<number>;
   mainSharpness: ArrayLike<number>;

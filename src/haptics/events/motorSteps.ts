@@ -9,7 +9,7 @@ export const REST_MS = 30;
 /** The part of the motor's range that only pulses use. */
 export const PULSE_HEADROOM = 0.25;
 
-export interface MotorStep {
+interface MotorStep {
   startMs: number;
   endMs: number;
   level: number;

@@ -16,7 +16,7 @@ export interface Pulse extends Tap {
 }
 
 /** Keeps the strongest taps that are `MIN_PULSE_INTERVAL_MS` apart. Of equal taps, the earlier is kept. */
-export function thinTaps(taps: Tap[]): Tap[] {
+function thinTaps(taps: Tap[]): Tap[] {
   const isRemoved = taps.map(() => false);
   const indicesByStrength = taps
     .map((_, index) => index)

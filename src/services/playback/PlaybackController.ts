@@ -17,9 +17,9 @@ export const SEEK_TIMEOUT_MS = 1000;
 const ADVANCE_RANGE_MS = {minimum: 5, maximum: 300};
 const DEFAULT_ASPECT_RATIO = 16 / 9;
 
-export type PlaybackStatus = 'paused' | 'playing' | 'ended' | 'failed';
+type PlaybackStatus = 'paused' | 'playing' | 'ended' | 'failed';
 
-export interface PlaybackState {
+interface PlaybackState {
   /** `playing` is the user's request: it also holds during loading, seeking and buffering. */
   status: PlaybackStatus;
   isLoaded: boolean;
@@ -33,7 +33,7 @@ export interface PlaybackState {
   loadAttempt: number;
 }
 
-export interface PlaybackOptions {
+interface PlaybackOptions {
   clock: MediaClock;
   appState: ReadonlyStore<AppLifecycleState>;
   /** When false, `play` has no effect. */
