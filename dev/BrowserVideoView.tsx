@@ -116,6 +116,15 @@ export function BrowserVideoView({
     }
   }, [url, rate]);
 
+  // A detached media element keeps loading until its source is cleared.
+  useEffect(() => {
+    const video = videoRef.current;
+    return () => {
+      video?.removeAttribute('src');
+      video?.load();
+    };
+  }, []);
+
   return (
     <View style={style}>
       <video

@@ -49,6 +49,7 @@ export function NativeVideoView({
   onError,
 }: VideoViewProps): ReactElement {
   const videoRef = useRef<VideoRef>(null);
+  const seekTargetMs = useRef(0);
   const source = useMemo(() => ({uri}), [uri]);
   const selectedTextTrack = useMemo<SelectedTrack>(
     () =>
@@ -60,7 +61,12 @@ export function NativeVideoView({
 
   useImperativeHandle(
     ref,
-    () => ({seekTo: positionMs => videoRef.current?.seek(positionMs / 1000)}),
+    () => ({
+      seekTo: positionMs => {
+        seekTargetMs.current = positionMs;
+        videoRef.current?.seek(positionMs / 1000);
+      },
+    }),
     [],
   );
 
@@ -88,7 +94,15 @@ export function NativeVideoView({
       onProgress={({currentTime, capturedAtMs}) =>
         onPosition({positionMs: currentTime * 1000, capturedAtMs})
       }
-      onSeek={() => onSeekComplete()}
+      onSeek={({seekTime}) => {
+        // iOS also reports a seek that a newer seek has interrupted.
+        const isSuperseded =
+          Platform.OS === 'ios' &&
+          Math.abs(seekTime * 1000 - seekTargetMs.current) > 1;
+        if (!isSuperseded) {
+          onSeekComplete();
+        }
+      }}
       onBuffer={({isBuffering}) => {
         // iOS derives the start and the end from different properties, so the end may never
         // come. There, MediaClock detects a stall from the position.

@@ -75,3 +75,16 @@ it('reports the start of playback, but not a pause', async () => {
   videoProps.onPlaybackStateChanged({isPlaying: true});
   expect(onPlaybackStart).toHaveBeenCalledTimes(1);
 });
+
+it('reports only the latest of two overlapping seeks', async () => {
+  const ref = {current: null};
+  const onSeekComplete = jest.fn();
+  const videoProps = await renderVideoView({ref, onSeekComplete});
+  ref.current.seekTo(10000);
+  ref.current.seekTo(20000);
+
+  videoProps.onSeek({seekTime: 10});
+  videoProps.onSeek({seekTime: 20});
+
+  expect(onSeekComplete).toHaveBeenCalledTimes(1);
+});
