@@ -11,7 +11,7 @@ import {DebugOverlay} from './DebugOverlay';
 import {FeelingTip} from './FeelingTip';
 import {LockableView} from './LockableView';
 import {PlayerBackdrop} from './PlayerBackdrop';
-import {PlayerControls} from './PlayerControls';
+import {PortraitControls} from './PortraitControls';
 import {PlayerHeader} from './PlayerHeader';
 import {PlayerSheets} from './PlayerSheets';
 import {VideoStage} from './VideoStage';
@@ -56,7 +56,7 @@ export function PlayerLayout({
           )}
         </View>
         {isInline && (
-          <PlayerControls session={session} isLocked={mode.isLocked} />
+          <PortraitControls session={session} isLocked={mode.isLocked} />
         )}
       </ScrollView>
       {mode.isDebugVisible && <DebugOverlay haptics={session.haptics} />}

@@ -10,7 +10,7 @@ import {LoudnessBars} from '@/components/timeline/LoudnessBars';
 import {AppText} from '@/components/ui/AppText';
 import type {PlayerSession} from '@/hooks/player/usePlayerSession';
 import {useElapsedSeconds} from '@/hooks/player/usePositionSelector';
-import {useSeekGesture} from '@/hooks/player/useSeekGesture';
+import {useSeekBarDrag} from '@/hooks/player/useSeekBarDrag';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {SKIP_INTERVAL_MS} from '@/services/playback/PlaybackController';
 import {useTheme} from '@/theme/ThemeContext';
@@ -35,7 +35,7 @@ export function SeekBar({
   const durationMs = useStore(playback.state, state => state.durationMs);
   const elapsedSeconds = useElapsedSeconds(playback.clock);
   const [{width}, onLayout] = useLayoutSize();
-  const {gesture, dragFraction, dragSeconds} = useSeekGesture({
+  const {gesture, dragFraction, dragSeconds} = useSeekBarDrag({
     barWidth: width,
     durationMs,
     onDrag,

@@ -18,16 +18,16 @@ import {TransportBar} from './TransportBar';
 const SHORT_SCREEN_HEIGHT = 720;
 const SHORT_SCREEN_PLAY_BUTTON_SIZE = 56;
 
-interface PlayerControlsProps {
+interface PortraitControlsProps {
   session: PlayerSession;
   isLocked: boolean;
 }
 
 /** Everything under the artwork or the video: title, graph, seek bar, transport and mix. */
-export function PlayerControls({
+export function PortraitControls({
   session,
   isLocked,
-}: PlayerControlsProps): ReactElement {
+}: PortraitControlsProps): ReactElement {
   const {item, playback} = session;
   const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
   const hasEnded = useStore(playback.state, state => state.status === 'ended');

@@ -21,7 +21,7 @@ interface SeekGestureOptions {
   onSeek(positionMs: number): void;
 }
 
-interface SeekGesture {
+interface SeekBarDrag {
   gesture: ComposedGesture;
   /** The position under the finger, 0 to 1. Null between drags. */
   dragFraction: SharedValue<number | null>;
@@ -30,12 +30,12 @@ interface SeekGesture {
 }
 
 /** Follows a touch along the seek bar, and seeks on release. */
-export function useSeekGesture({
+export function useSeekBarDrag({
   barWidth,
   durationMs,
   onDrag,
   onSeek,
-}: SeekGestureOptions): SeekGesture {
+}: SeekGestureOptions): SeekBarDrag {
   const dragFraction = useSharedValue<number | null>(null);
   const [dragSeconds, setDragSeconds] = useState<number | null>(null);
 
