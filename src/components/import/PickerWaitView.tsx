@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.card,
   },
-  texts: {gap: spacing.sm},
+  // As tall as the details of the progress state, so that the picture stays in place.
+  texts: {minHeight: 206, gap: spacing.sm},
 });
