@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {sizes, spacing} from '@/theme/tokens';
-import {SortButton} from './SortButton';
+import {SortOrderPicker} from './SortOrderPicker';
 
 interface ImportsHeaderProps {
   sampleCard: ReactNode;
@@ -22,7 +22,7 @@ export function ImportsHeader({
         <AppText role="heading" variant="section" isCompact>
           Your imports
         </AppText>
-        <SortButton />
+        <SortOrderPicker />
       </View>
     </View>
   );

@@ -17,7 +17,7 @@ const SORT_OPTIONS: Record<SortOrder, {title: string; icon: GlyphName}> = {
   duration: {title: 'Longest', icon: 'clock'},
 };
 
-export function SortButton(): ReactElement {
+export function SortOrderPicker(): ReactElement {
   const {library} = useAppStores();
   const currentOrder = useStore(library, state => state.sortOrder);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
