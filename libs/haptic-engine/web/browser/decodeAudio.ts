@@ -9,17 +9,23 @@ import type {PcmChunk} from '../wasm/WasmAnalyser';
 const MAX_QUEUED_PACKETS = 512;
 const REFILL_THRESHOLD_PACKETS = 256;
 
+// An hour of audio has about 150,000 chunks, which share this memory.
+let sampleBuffer = new Float32Array(0);
+
 /** Closes `audio`. */
 function convertToPcmChunk(
   audio: AudioData | AudioSample,
   timestampUs: number,
 ): PcmChunk {
   const {numberOfFrames, numberOfChannels, sampleRate} = audio;
-  const samples = new Float32Array(numberOfFrames * numberOfChannels);
-  audio.copyTo(samples, {planeIndex: 0, format: 'f32'});
+  const sampleCount = numberOfFrames * numberOfChannels;
+  if (sampleBuffer.length !== sampleCount) {
+    sampleBuffer = new Float32Array(sampleCount);
+  }
+  audio.copyTo(sampleBuffer, {planeIndex: 0, format: 'f32'});
   audio.close();
   return {
-    samples,
+    samples: sampleBuffer,
     sampleRateHz: sampleRate,
     channelCount: numberOfChannels,
     timestampUs,
@@ -41,11 +47,10 @@ async function* decodeWithReadAhead(
 ): AsyncGenerator<PcmChunk> {
   // Chromium ignores negative timestamps, so the decoder receives times relative to the first.
   const startSeconds = await track.getFirstTimestamp();
-  const chunks: PcmChunk[] = [];
+  const outputs: AudioData[] = [];
   let resumeReading = (): void => {};
   const decoder = new AudioDecoder({
-    output: data =>
-      chunks.push(convertToPcmChunk(data, data.timestamp + startSeconds * 1e6)),
+    output: data => outputs.push(data),
     // An error closes the decoder, so the next `decode` or `flush` throws.
     error: () => resumeReading(),
   });
@@ -55,6 +60,8 @@ async function* decodeWithReadAhead(
     }
   };
   decoder.configure(config);
+  const convertOutput = (data: AudioData): PcmChunk =>
+    convertToPcmChunk(data, data.timestamp + startSeconds * 1e6);
 
   for await (const packet of new EncodedPacketSink(track).packets()) {
     const timestamp = packet.timestamp - startSeconds;
@@ -62,18 +69,23 @@ async function* decodeWithReadAhead(
     if (decoder.decodeQueueSize >= MAX_QUEUED_PACKETS) {
       await new Promise<void>(resolve => (resumeReading = resolve));
     }
-    yield* chunks.splice(0);
+    for (const data of outputs.splice(0)) {
+      yield convertOutput(data);
+    }
   }
   await decoder.flush();
-  yield* chunks;
+  for (const data of outputs) {
+    yield convertOutput(data);
+  }
 }
 
-/** Codecs other than MP3 and AAC need Mediabunny's own decoders or its timestamp corrections. */
+/** A chunk's `samples` are valid only until the next chunk is requested. */
 export async function decodeAudio(
   track: InputAudioTrack,
 ): Promise<AsyncIterable<PcmChunk>> {
   const codec = await track.getCodec();
   const config = await track.getDecoderConfig();
+  // Other codecs need Mediabunny's own decoders or its timestamp corrections.
   return config && (codec === 'mp3' || codec === 'aac')
     ? decodeWithReadAhead(track, config)
     : decodeWithSampleSink(track);
