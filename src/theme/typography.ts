@@ -24,5 +24,8 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
+/** Limit on system text scaling: beyond it, single words no longer fit a small phone. */
+export const MAX_FONT_SCALE = 2;
+
 /** Limit on system text scaling inside controls that cannot grow, such as the tab bar. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -2,9 +2,7 @@ import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {IntensitySlider} from '@/components/settings/IntensitySlider';
 import {ActionRow} from '@/components/ui/ActionRow';
-import {Row} from '@/components/ui/Row';
 import {RowGroup} from '@/components/ui/RowGroup';
-import {SegmentedControl} from '@/components/ui/SegmentedControl';
 import {SegmentedRow} from '@/components/ui/SegmentedRow';
 import {SwitchRow} from '@/components/ui/SwitchRow';
 import type {PlayerMode, PlayerSheetName} from '@/hooks/player/usePlayerMode';
@@ -41,16 +39,12 @@ export function OptionsList({
     <>
       <RowGroup fill="tonalFill">
         <IntensitySlider />
-        <Row
+        <SegmentedRow
           title="Taps"
-          trailing={
-            <SegmentedControl
-              label="Taps"
-              options={TAP_OPTIONS}
-              value={tapFilter}
-              onChange={setTapFilter}
-            />
-          }
+
+          options={TAP_OPTIONS}
+          value={tapFilter}
+          onChange={setTapFilter}
         />
         <SegmentedRow
           title="Speed"

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {Row} from '@/components/ui/Row';
 import {RowGroup} from '@/components/ui/RowGroup';
-import {SegmentedControl} from '@/components/ui/SegmentedControl';
+import {SegmentedRow} from '@/components/ui/SegmentedRow';
 import {useSetting} from '@/hooks/useSetting';
 import {CaptionSizeRow} from './CaptionSizeRow';
 
@@ -15,17 +14,13 @@ export function AppearanceSettings(): ReactElement {
   const [theme, setTheme] = useSetting('theme');
   return (
     <RowGroup title="Appearance">
-      <Row
+      <SegmentedRow
         icon="moon"
         title="Theme"
-        trailing={
-          <SegmentedControl
-            label="Theme"
-            options={THEME_OPTIONS}
-            value={theme}
-            onChange={setTheme}
-          />
-        }
+
+        options={THEME_OPTIONS}
+        value={theme}
+        onChange={setTheme}
       />
       <CaptionSizeRow />
     </RowGroup>

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
-import {Row} from '@/components/ui/Row';
-import {SegmentedControl} from '@/components/ui/SegmentedControl';
+import {SegmentedRow} from '@/components/ui/SegmentedRow';
 import {ValueSlider} from '@/components/ui/ValueSlider';
 import {useSetting} from '@/hooks/useSetting';
 import {MAX_BLUETOOTH_OFFSET_MS} from '@/store/settingsStore';
@@ -23,17 +22,13 @@ export function BluetoothDelayRow(): ReactElement {
 
   return (
     <>
-      <Row
+      <SegmentedRow
         icon="bluetooth"
         title="Bluetooth delay"
-        trailing={
-          <SegmentedControl
-            label="Bluetooth delay"
-            options={MODE_OPTIONS}
-            value={mode}
-            onChange={setMode}
-          />
-        }
+
+        options={MODE_OPTIONS}
+        value={mode}
+        onChange={setMode}
       />
       {mode === 'manual' && (
         <View style={styles.slider}>

@@ -5,6 +5,7 @@ import {useTheme} from '@/theme/ThemeContext';
 import {
   COMPACT_MAX_FONT_SCALE,
   fontFamilies,
+  MAX_FONT_SCALE,
   textVariants,
   type FontWeightName,
   type TextVariant,
@@ -31,7 +32,9 @@ export function AppText({
   const {colors} = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={
+        isCompact ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE
+      }
       {...textProps}
       style={[
         styles.text,

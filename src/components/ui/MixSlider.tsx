@@ -31,7 +31,7 @@ export function MixSlider({
             weight="semibold"
             color="secondaryText"
             isCompact>
-            <AppText variant="caption" weight="semibold" color="bass">
+            <AppText variant="caption" weight="semibold" color="bass" isCompact>
               {bass}
             </AppText>
             {` ${100 - value}`}
@@ -42,7 +42,11 @@ export function MixSlider({
             color="secondaryText"
             isCompact>
             {`${value} `}
-            <AppText variant="caption" weight="semibold" color="voice">
+            <AppText
+              variant="caption"
+              weight="semibold"
+              color="voice"
+              isCompact>
               {main}
             </AppText>
           </AppText>

@@ -70,11 +70,12 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget + spacing.xs,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
   },
   indicator: {
     position: 'absolute',

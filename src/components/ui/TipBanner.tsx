@@ -31,7 +31,11 @@ export function TipBanner({
     <ThemeContext value={themes.dark}>
       <View style={[styles.banner, style]}>
         {icon ? <Icon name={icon} color="error" /> : <BrandMark size={28} />}
-        <AppText variant="caption" weight="semibold" style={styles.message}>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          isCompact
+          style={styles.message}>
           {message}
         </AppText>
         {action && (
