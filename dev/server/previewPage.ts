@@ -1,7 +1,8 @@
 import {darkPalette} from '@/theme/palettes';
 import {fontFamilies} from '@/theme/typography';
 
-export const BUNDLE_PATH = '/dev/index.bundle?platform=web&dev=true';
+// React's production build, so that the preview responds as a release does.
+export const BUNDLE_PATH = '/dev/index.bundle?platform=web&dev=false';
 
 const FONT_NAMES = [...Object.values(fontFamilies), 'Feather'];
 
