@@ -46,6 +46,9 @@ struct NarrowbandFeatures {
   FrameSeries magnitudeFlux;
   // Sum of the squares of those increases: the power of the sound that starts in the frame.
   FrameSeries addedPower;
+  // Distance between the spectra of the seconds before and after the frame, whatever their levels.
+  // It peaks where the chord changes.
+  FrameSeries harmonicChange;
 };
 
 // From the envelope of the waveform's first difference, which emphasises the treble.
@@ -56,7 +59,7 @@ struct AttackFeatures {
   std::vector<std::int8_t> offsetMs;
 };
 
-// What the streaming pass keeps of the mono signal, about 60 bytes per frame.
+// What the streaming pass keeps of the mono signal, about 65 bytes per frame.
 struct FrameFeatures {
   WidebandFeatures wideband;
   NarrowbandFeatures narrowband;

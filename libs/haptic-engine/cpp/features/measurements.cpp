@@ -27,4 +27,8 @@ float Measurements::getMelodyShare(std::size_t frame) const {
   return std::min(amplitude * amplitude / wideband.power[frame], 1.0f);
 }
 
+float Measurements::getKickShare(std::size_t frame) const {
+  return std::min(wideband.kickPower[frame] / wideband.power[frame], 1.0f);
+}
+
 }  // namespace tunefelt

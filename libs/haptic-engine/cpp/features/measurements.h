@@ -18,6 +18,9 @@ struct Measurements : FrameFeatures {
   // The share of the frame's power that belongs to the melody.
   [[nodiscard]] float getMelodyShare(std::size_t frame) const;
 
+  // The share of the frame's power that lies below 110 Hz.
+  [[nodiscard]] float getKickShare(std::size_t frame) const;
+
   std::vector<MelodyFrame> melody;
   FrameSeries bassAmplitude;
   // The melody's pitch in cents above 1 Hz, or 0 where it is unvoiced.

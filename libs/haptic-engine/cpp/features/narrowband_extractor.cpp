@@ -49,7 +49,7 @@ NarrowbandExtractor::NarrowbandExtractor() : bandEdges_{kParameters.firstBin} {
 
 // 1. Compare each bin's magnitude with its value 40 ms earlier. The increases describe the frame
 //    halfway between the two.
-// 2. Compute the note flux and the contrast.
+// 2. Compute the note flux, the contrast and the harmonic change.
 void NarrowbandExtractor::extractFrame(std::span<const float> bins, float maskingFloor,
                                        NarrowbandFeatures& features) {
   const std::span<float> magnitudes = magnitudeHistory_[frameIndex_ % kHistorySize];
@@ -68,6 +68,7 @@ void NarrowbandExtractor::extractFrame(std::span<const float> bins, float maskin
   features.noteFlux.push_back(computeNoteFlux(bins, maskingFloor));
   features.magnitude.push_back(sumLanes(magnitudeSum));
   features.contrast.push_back(computeContrast(magnitudes.subspan(kParameters.firstContrastBin)));
+  harmonyExtractor_.extractFrame(magnitudes, features.harmonicChange);
   features.magnitudeFlux.push_back(0);
   features.addedPower.push_back(0);
   if (frameIndex_ >= kHistorySize / 2) {

@@ -6,6 +6,7 @@
 #include <vector>
 
 #include "features/frame_features.h"
+#include "features/harmony_extractor.h"
 
 namespace tunefelt {
 
@@ -25,6 +26,7 @@ class NarrowbandExtractor {
 
   float computeNoteFlux(std::span<const float> bins, float maskingFloor);
 
+  HarmonyExtractor harmonyExtractor_;
   // Band n covers the bins from bandEdges_[n] up to bandEdges_[n + 1].
   std::vector<std::size_t> bandEdges_;
   // Ring buffers, indexed by frame index modulo kHistorySize.

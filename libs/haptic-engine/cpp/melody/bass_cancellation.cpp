@@ -3,6 +3,7 @@
 #include <algorithm>
 #include <array>
 #include <cmath>
+#include <numbers>
 
 #include "melody/harmonic_salience.h"
 
@@ -14,6 +15,8 @@ struct CancellationParameters {
   // of that pitch has its power in the formants.
   float maxBassLogPitch = 7.23f;
   float minFundamentalShare = 0.15f;
+  // Sub-bass is outside the searched range, and is found at one of its first harmonics.
+  std::size_t maxSubBassHarmonicNumber = 3;
   // How far a partial may lie from a harmonic, as a share of the fundamental.
   float maxInharmonicity = 0.15f;
   // What a partial has beyond this multiple of the nearby harmonics belongs to another source.
@@ -25,17 +28,34 @@ struct CancellationParameters {
 };
 constexpr CancellationParameters kParameters;
 
-// 4 kHz is harmonic 63 of the lowest pitch; the rest is room for the harmonics above a partial.
+// 4 kHz is harmonic 63 of 64 Hz; the rest is room for the harmonics above a partial.
 constexpr std::size_t kMaxHarmonicNumber = 63;
 using HarmonicStrengths = std::array<float, kMaxHarmonicNumber + 3>;
 
-// Returns 0 if `peak` is no harmonic of `logPitch`.
-std::size_t findHarmonicNumber(const SpectralPeak& peak, float logPitch) {
-  const float ratio = std::exp2(peak.logFrequency - logPitch);
+// Returns 0 if `logFrequency` is no harmonic of `logPitch`.
+std::size_t findHarmonicNumber(float logFrequency, float logPitch) {
+  const float ratio = std::exp2(logFrequency - logPitch);
   const float number = std::round(ratio);
   const bool isHarmonic =
       std::abs(ratio - number) < kParameters.maxInharmonicity && number <= kMaxHarmonicNumber;
   return isHarmonic ? static_cast<std::size_t>(number) : 0;
+}
+
+// If `candidate` is an overtone of a sub-bass peak with more power, returns it at that pitch.
+PitchCandidate resolveSubBass(PitchCandidate candidate, std::span<const SpectralPeak> peaks) {
+  for (const SpectralPeak& peak : peaks) {
+    if (peak.logFrequency >= kMinLogPitch) {
+      break;
+    }
+    const std::size_t number = findHarmonicNumber(candidate.logPitch, peak.logFrequency);
+    if (number > 1 && number <= kParameters.maxSubBassHarmonicNumber &&
+        peak.amplitude / std::numbers::sqrt2_v<float> > candidate.amplitude) {
+      candidate.logPitch -= std::log2(static_cast<float>(number));
+      candidate.fundamentalShare = 1;
+      break;
+    }
+  }
+  return candidate;
 }
 
 // It reads two harmonics on either side, because some timbres have odd harmonics only.
@@ -52,7 +72,7 @@ CandidateFrame findResidualPitches(std::span<const SpectralPeak> peaks, float ba
   std::array<std::size_t, SpectralPeakPicker::kMaxPeakCount> harmonicNumbers;
   HarmonicStrengths strengths{};
   for (std::size_t index = 0; index < peaks.size(); ++index) {
-    harmonicNumbers[index] = findHarmonicNumber(peaks[index], bassLogPitch);
+    harmonicNumbers[index] = findHarmonicNumber(peaks[index].logFrequency, bassLogPitch);
     strengths[harmonicNumbers[index]] = peaks[index].strength;
   }
   strengths[0] = 0;
@@ -80,18 +100,20 @@ bool isChordRoot(const PitchCandidate& candidate) {
 
 // The overtones of a loud bass can fill every candidate slot. Estimation and cancellation
 // (Klapuri, 2003) prevents that:
-// 1. Find the salient pitches. Unless the first is bass, they are the result.
+// 1. Find the salient pitches. Unless the first is bass or its overtone, they are the result.
 // 2. Subtract its partials from the peaks, and search again.
 // 3. Return the bass, which may still be a voice, and the pitches found above it.
 CandidateFrame findPitchCandidates(std::span<const SpectralPeak> peaks) {
   const CandidateFrame pitches = findSalientPitches(peaks);
-  const PitchCandidate& bass = pitches.candidates[0];
+  const PitchCandidate bass = resolveSubBass(pitches.candidates[0], peaks);
   if (!isBass(bass)) {
     return pitches;
   }
   const CandidateFrame residual = findResidualPitches(peaks, bass.logPitch);
-  CandidateFrame frame{
-      .candidates = {bass}, .candidateCount = 1, .totalStrength = residual.totalStrength};
+  CandidateFrame frame{.candidates = {bass},
+                       .candidateCount = 1,
+                       .totalStrength = residual.totalStrength,
+                       .totalPower = pitches.totalPower};
   for (const PitchCandidate& candidate :
        std::span(residual.candidates).first(residual.candidateCount)) {
     if (candidate.logPitch > bass.logPitch + kParameters.minIntervalOctaves &&

@@ -16,7 +16,7 @@ struct SalienceParameters {
   float harmonicDecay = 0.9f;
   // A pure tone is still a pitch, so the fundamental has this extra weight, which needs no
   // adjacent harmonic.
-  float fundamentalBonus = 0.25f;
+  float fundamentalBonus = 0.35f;
   // How far a peak may lie from a harmonic. The limit widens below the knee at 1 kHz, where a Hz
   // of error is a larger interval.
   float minToleranceCents = 50;
@@ -32,8 +32,7 @@ constexpr SalienceParameters kParameters;
 constexpr std::size_t kHarmonicCount = 20;
 constexpr std::size_t kBinsPerOctave = 48;
 constexpr float kBinsPerCent = kBinsPerOctave / 1200.0f;
-// From 64 to 4096 Hz.
-constexpr float kMinLogPitch = 6;
+// From kMinLogPitch to 4096 Hz.
 constexpr std::size_t kPitchBinCount = 6 * kBinsPerOctave;
 static_assert(SpectralPeakPicker::kBinCount * kAnalysisSampleRateHz /
                       SpectralPeakPicker::kWindowSize <=
@@ -235,6 +234,7 @@ CandidateFrame findSalientPitches(std::span<const SpectralPeak> peaks) {
   CandidateFrame frame{.candidateCount = candidateCount};
   for (const SpectralPeak& peak : peaks) {
     frame.totalStrength += peak.strength;
+    frame.totalPower += peak.amplitude * peak.amplitude / 2;
   }
   PeakStrengths explainedStrengths{};
   for (std::size_t index = 0; index < candidateCount; ++index) {

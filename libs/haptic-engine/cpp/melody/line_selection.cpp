@@ -146,7 +146,8 @@ std::vector<LinePoint> selectLine(std::span<const CandidateFrame> frames,
                         .contour = contours[frameIndex][index],
                         .score = scores[frameIndex][index],
                         .registerDistance = std::abs(candidate.logPitch - registers[frameIndex]),
-                        .totalStrength = frame.totalStrength};
+                        .totalStrength = frame.totalStrength,
+                        .totalPower = frame.totalPower};
     nextLogPitch = candidate.logPitch;
   }
   return line;

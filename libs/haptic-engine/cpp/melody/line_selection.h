@@ -15,6 +15,7 @@ struct LinePoint {
   float score = 0;  // The contour's salience, weighted by how much it resembles a melody.
   float registerDistance = 0;  // Octaves from the pitch of the best candidates nearby.
   float totalStrength = 0;     // See CandidateFrame.
+  float totalPower = 0;        // See CandidateFrame.
 };
 
 // Selects the most melodic candidate in every frame, whether or not a melody is playing.

@@ -6,6 +6,8 @@
 namespace tunefelt {
 
 inline constexpr std::size_t kMaxCandidateCount = 6;
+// 64 Hz, the lowest pitch that is searched. A lower note is sub-bass.
+inline constexpr float kMinLogPitch = 6;
 
 // One value for each candidate of a frame.
 template <typename Value>
@@ -26,6 +28,7 @@ struct CandidateFrame {
   PerCandidate<PitchCandidate> candidates{};  // The first is the most salient.
   std::size_t candidateCount = 0;
   float totalStrength = 0;  // Sum over the spectral peaks, without a cancelled bass.
+  float totalPower = 0;     // Sum over all the spectral peaks.
 };
 
 }  // namespace tunefelt

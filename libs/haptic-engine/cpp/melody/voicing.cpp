@@ -39,10 +39,32 @@ struct VoicingParameters {
   float noiseWeight = 5;
   float noiseTimeFrames = 100;
   float noiseContourFrames = 11.5f;
+  // Salience discounts bass, and so underrates the soft words of a low voice.
+  float lowVoiceWeight = 4;
   // Evidence that a change between voiced and unvoiced must gain.
   float switchCost = 3;
 };
 constexpr VoicingParameters kParameters;
+
+// A low voice on its own glides, unlike a bass, and has overtones, unlike a kick drum.
+struct LowVoiceParameters {
+  // 150 Hz.
+  float maxLogPitch = 7.23f;
+  float minPowerShare = 0.8f;
+  float minFluctuation = 0.2f;
+  float maxFundamentalShare = 0.8f;
+};
+constexpr LowVoiceParameters kLowVoice;
+
+struct NoteTailParameters {
+  // Half a semitone per frame.
+  float maxStepOctaves = 0.04f;
+  // -10 dB from the note's greatest amplitude.
+  float minAmplitudeRatio = 0.3f;
+  // Below this, the partials belong to the accompaniment.
+  float minExclusiveShare = 0.5f;
+};
+constexpr NoteTailParameters kNoteTail;
 
 // What the frames around a point are like.
 struct Surroundings {
@@ -55,6 +77,14 @@ struct Surroundings {
 // The limits keep one extreme cue from overruling the others.
 float computeLogRatio(float value, float reference, float minimum, float maximum) {
   return std::clamp(std::log2(value / reference), minimum, maximum);
+}
+
+bool isLowVoice(const LinePoint& point) {
+  const PitchCandidate& candidate = point.candidate;
+  return candidate.logPitch < kLowVoice.maxLogPitch &&
+         candidate.amplitude * candidate.amplitude > kLowVoice.minPowerShare * point.totalPower &&
+         point.contour.fluctuation > kLowVoice.minFluctuation &&
+         candidate.fundamentalShare < kLowVoice.maxFundamentalShare;
 }
 
 float weighCues(const LinePoint& point, const Surroundings& surroundings) {
@@ -74,7 +104,8 @@ float weighCues(const LinePoint& point, const Surroundings& surroundings) {
          kParameters.fluctuationWeight * std::sqrt(point.contour.fluctuation) +
          kParameters.durationWeight * std::log2(point.contour.frameCount) +
          kParameters.tonalityWeight * candidate.tonality +
-         kParameters.exclusiveShareWeight * candidate.exclusiveShare;
+         kParameters.exclusiveShareWeight * candidate.exclusiveShare +
+         (isLowVoice(point) ? kParameters.lowVoiceWeight : 0);
 }
 
 std::vector<float> computeMixStrengths(std::span<const LinePoint> line) {
@@ -119,7 +150,8 @@ std::vector<float> computeEvidence(std::span<const LinePoint> line) {
   float upcomingAmplitude = 0;
   for (std::size_t index = line.size(); index-- > 0;) {
     const LinePoint& point = line[index];
-    if (point.score == 0) {
+    // Sub-bass is no melody: the bass curve conveys it.
+    if (point.score == 0 || point.candidate.logPitch < kMinLogPitch) {
       upcomingAmplitude = 0;
       continue;
     }
@@ -133,12 +165,29 @@ std::vector<float> computeEvidence(std::span<const LinePoint> line) {
   return evidence;
 }
 
+void extendNoteTails(std::span<const LinePoint> line, std::vector<bool>& isVoiced) {
+  float noteAmplitude = 0;
+  for (std::size_t index = 1; index < line.size(); ++index) {
+    const PitchCandidate& candidate = line[index].candidate;
+    const float stepOctaves = std::abs(candidate.logPitch - line[index - 1].candidate.logPitch);
+    const bool isSameNote = isVoiced[index - 1] && stepOctaves < kNoteTail.maxStepOctaves;
+    noteAmplitude = isSameNote ? std::max(noteAmplitude, candidate.amplitude) : candidate.amplitude;
+    if (isSameNote && candidate.amplitude > kNoteTail.minAmplitudeRatio * noteAmplitude &&
+        candidate.exclusiveShare > kNoteTail.minExclusiveShare) {
+      isVoiced[index] = true;
+    }
+  }
+}
+
 }  // namespace
 
 // 1. Compare each frame with its surroundings and sum its weighted cues.
 // 2. Find the intervals with the most evidence.
+// 3. Extend each interval until its last note has faded, since a note loses prominence before that.
 std::vector<bool> detectVoicing(std::span<const LinePoint> line) {
-  return segmentByEvidence(computeEvidence(line), kParameters.switchCost);
+  std::vector<bool> isVoiced = segmentByEvidence(computeEvidence(line), kParameters.switchCost);
+  extendNoteTails(line, isVoiced);
+  return isVoiced;
 }
 
 }  // namespace tunefelt

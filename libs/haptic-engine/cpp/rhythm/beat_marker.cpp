@@ -25,6 +25,8 @@ struct BeatMarkerParameters {
   // A single line has a sparser spectrum than an ensemble.
   float minSoloContrast = 0.65f;
   OffsetRange contrastRange{-100, 100};
+  // A deep bass on its own lies below the range of the contrast.
+  float minSoloKickShare = 0.9f;
   // An implied beat has this share of the intensity of the sound under it, gated at -30 dB.
   float impliedStrengthRatio = 0.35f;
   float gateRatio = 0.03f;
@@ -61,8 +63,9 @@ float measureContrast(const FrameFeatures& features, std::size_t frame) {
   return contrastSum / powerSum;
 }
 
-bool hasClearPulse(const FrameFeatures& features, const Rhythm& rhythm, std::size_t frame) {
-  const bool isSolo = measureContrast(features, frame) > kParameters.minSoloContrast;
+bool hasClearPulse(const Measurements& measurements, const Rhythm& rhythm, std::size_t frame) {
+  const bool isSolo = measureContrast(measurements, frame) > kParameters.minSoloContrast ||
+                      measurements.getKickShare(frame) > kParameters.minSoloKickShare;
   return rhythm.pulseClarity[frame] >
          (isSolo ? kParameters.minSoloClarity : kParameters.minEnsembleClarity);
 }

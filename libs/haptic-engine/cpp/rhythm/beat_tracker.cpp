@@ -35,13 +35,34 @@ struct BeatParameters {
 };
 constexpr BeatParameters kParameters;
 
-// Scales `values` to a local RMS of 1, so that quiet and loud passages count equally.
-FrameSeries normaliseLocally(FrameSeries values) {
+// Without drums, the offbeats often have the stronger accents, but chords still change on the beat.
+struct ChordParameters {
+  // In frames.
+  std::size_t baselineRadius = 25;
+  // A score's gain per unit of harmonic change above its baseline.
+  float changeGain = 40;
+  // The gain fades out between these RMS values of the percussive flux. Over drums, chords often
+  // anticipate the beat.
+  float minPercussiveFlux = 0.6f;
+  float maxPercussiveFlux = 1.3f;
+};
+constexpr ChordParameters kChord;
+
+FrameSeries computeLocalRms(std::span<const float> values) {
   FrameSeries squares(values.size());
   std::ranges::transform(values, values, squares.begin(), std::multiplies());
-  squares = computeMovingMean(squares, kParameters.normalisationRadius);
+  FrameSeries rms = computeMovingMean(squares, kParameters.normalisationRadius);
+  for (float& value : rms) {
+    value = std::sqrt(value);
+  }
+  return rms;
+}
+
+// Scales `values` to a local RMS of 1, so that quiet and loud passages count equally.
+FrameSeries normaliseLocally(FrameSeries values) {
+  const FrameSeries rms = computeLocalRms(values);
   for (std::size_t frame = 0; frame < values.size(); ++frame) {
-    values[frame] /= std::sqrt(squares[frame]) + 1e-9f;
+    values[frame] /= rms[frame] + 1e-9f;
   }
   return values;
 }
@@ -69,6 +90,19 @@ void attenuateUpbeats(std::span<float> scores, std::span<const float> beatPeriod
   for (std::size_t frame = 0; frame < scores.size(); ++frame) {
     const int lead = static_cast<int>(kParameters.upbeatLeadRatio * beatPeriod[frame]);
     scores[frame] /= 1 + kParameters.upbeatAttenuation * getValueAtOffset(scores, frame, lead);
+  }
+}
+
+void emphasiseChordChanges(std::span<float> scores, const FrameFeatures& features) {
+  const FrameSeries percussiveFlux = computeLocalRms(features.wideband.percussiveFlux);
+  const FrameSeries& change = features.narrowband.harmonicChange;
+  const FrameSeries baseline = computeMovingMean(change, kChord.baselineRadius);
+  for (std::size_t frame = 0; frame < scores.size(); ++frame) {
+    const float weight = std::clamp((kChord.maxPercussiveFlux - percussiveFlux[frame]) /
+                                        (kChord.maxPercussiveFlux - kChord.minPercussiveFlux),
+                                    0.0f, 1.0f);
+    scores[frame] *=
+        1 + weight * kChord.changeGain * std::max(change[frame] - baseline[frame], 0.0f);
   }
 }
 
@@ -114,7 +148,7 @@ std::vector<std::size_t> findBeatFrames(FrameSeries scores, std::span<const floa
 // 1. Extract accents from the three kinds of spectral flux.
 // 2. Estimate the tempo from their sum.
 // 3. Score each frame by the root of a weighted sum, so that many moderate accents on the beat
-//    outweigh a few strong syncopations, and attenuate swung upbeats.
+//    outweigh a few strong syncopations. Attenuate swung upbeats, and emphasise chord changes.
 // 4. Find the beat sequence that fits the scores and the tempo best.
 Rhythm trackBeats(const FrameFeatures& features) {
   const std::size_t frameCount = features.wideband.power.size();
@@ -141,6 +175,7 @@ Rhythm trackBeats(const FrameFeatures& features) {
   }
   scores = normaliseLocally(computeMovingMean(computeMovingMean(scores, 1), 1));
   attenuateUpbeats(scores, tempo.beatPeriod);
+  emphasiseChordChanges(scores, features);
   scores = normaliseLocally(std::move(scores));
   return {.beatFrames = findBeatFrames(std::move(scores), tempo.beatPeriod),
           .pulseClarity = std::move(tempo.pulseClarity)};

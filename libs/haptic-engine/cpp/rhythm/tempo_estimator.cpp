@@ -24,7 +24,7 @@ struct TempoParameters {
   std::array<float, 4> dupleMultiples = {1, 2, 4, 8};
   std::array<float, 4> tripleMultiples = {1, 2, 3, 6};
   // Triple metre is rarer, and its shorter lags lose less to the window.
-  float tripleWeight = 0.92f;
+  float tripleWeight = 0.86f;
   // A period at which nothing repeats, as when every other beat is silent, keeps this share of its
   // metre's correlation. Its own correlation, times ownLagGain, restores the rest.
   float unplayedShare = 0.2f;

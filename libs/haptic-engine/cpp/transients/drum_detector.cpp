@@ -4,6 +4,7 @@
 #include <cmath>
 
 #include "dsp/moving_statistics.h"
+#include "transients/held_note.h"
 #include "transients/steady_sound.h"
 
 namespace tunefelt {
@@ -77,17 +78,17 @@ float weighCues(const Measurements& measurements, std::size_t frame) {
 
 }  // namespace
 
-// 1. Take the peaks of the percussive flux as candidates, except for the releases of notes.
+// 1. Take the peaks of the percussive flux as candidates, except for a note's release or vibrato.
 // 2. Weigh each candidate's cues.
 // 3. Keep those with positive evidence, outside steady sounds, that no stronger neighbour
-// suppresses.
+//    suppresses.
 std::vector<std::size_t> detectDrumHits(const Measurements& measurements) {
   const FrameSeries& flux = measurements.wideband.percussiveFlux;
   FrameSeries evidence(flux.size());
   for (const std::size_t frame : findPeaks(flux, kParameters.candidateRadius)) {
     const float baseline = getMeanAround(flux, frame, kParameters.baselineRange);
     if (flux[frame] <= kParameters.minFluxRatio * baseline ||
-        isRelease(measurements.wideband.power, frame)) {
+        isRelease(measurements.wideband.power, frame) || isMelodyModulation(measurements, frame)) {
       continue;
     }
     const float logOdds = weighCues(measurements, frame);

@@ -1,6 +1,7 @@
 #include "transients/note_detector.h"
 
 #include "dsp/moving_statistics.h"
+#include "transients/held_note.h"
 #include "transients/steady_sound.h"
 
 namespace tunefelt {
@@ -11,7 +12,7 @@ struct NoteParameters {
   std::size_t peakRadius = 6;
   // A peak exceeds the mean flux around it by this much.
   float minExcessFlux = 0.13f;
-  // Within a steady sound it must exceed what a vibrato of a semitone causes.
+  // Within a steady sound or a held note it must exceed what a vibrato of a semitone causes.
   float minSteadyExcessFlux = 0.5f;
   OffsetRange baselineRange{-10, 10};
   // The power in sustainRange is at most 23 dB below the loudest sound nearby, unlike a breath, and
@@ -37,6 +38,10 @@ bool startsSustainedSound(const Measurements& measurements, std::size_t frame) {
          sustainPower > kParameters.minSustainToPrecedingRatio * precedingPower;
 }
 
+bool continuesEarlierSound(const Measurements& measurements, std::size_t frame) {
+  return isWithinSteadySound(measurements, frame) || isWithinHeldNote(measurements, frame);
+}
+
 }  // namespace
 
 // 1. Smooth the note flux and find its peaks.
@@ -48,7 +53,7 @@ std::vector<std::size_t> detectNoteOnsets(const Measurements& measurements) {
     const float excessFlux = flux[frame] - getMeanAround(flux, frame, kParameters.baselineRange);
     if (excessFlux > kParameters.minExcessFlux && startsSustainedSound(measurements, frame) &&
         (excessFlux > kParameters.minSteadyExcessFlux ||
-         !isWithinSteadySound(measurements, frame))) {
+         !continuesEarlierSound(measurements, frame))) {
       onsets.push_back(frame);
     }
   }

@@ -24,6 +24,17 @@ TEST(TapBehaviourTest, AHeldNoteGivesOneTapWithOrWithoutVibrato) {
   }
 }
 
+TEST(TapBehaviourTest, ABrightNoteWithVibratoAndTremoloGivesOneTap) {
+  const Signal note = createTone({.frequencyHz = 523,
+                                  .duration = 2,
+                                  .harmonicCount = 14,
+                                  .vibratoCents = 70,
+                                  .tremoloDepth = 0.15});
+
+  EXPECT_TRUE(areTimesNear(
+      getTransientTimes(analyseSignal(addSounds(createSilence(3), note, {0.5}))), {0.5}, 0.03));
+}
+
 TEST(TapBehaviourTest, ALowToneThatFillsTheItemGivesOneTap) {
   for (const double frequencyHz : {30, 45, 60}) {
     Signal tone = createTone({.frequencyHz = frequencyHz, .duration = 3});

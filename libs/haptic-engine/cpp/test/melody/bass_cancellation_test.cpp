@@ -32,6 +32,10 @@ TEST(BassCancellation, CancelsABassWithOddHarmonicsOnly) {
   EXPECT_NEAR(findPitchCandidates(peaks).totalStrength, 0.4, 0.01);
 }
 
+TEST(BassCancellation, ReportsASubBassAtItsFundamentalRatherThanAnOvertone) {
+  EXPECT_NEAR(getPitchHz(findPitchCandidates(createHarmonicPeaks(55, 12)).candidates[0]), 55, 0.5);
+}
+
 TEST(BassCancellation, DoesNotCancelAPitchAboveTheBassRange) {
   EXPECT_FLOAT_EQ(findPitchCandidates(createHarmonicPeaks(220, 10)).totalStrength, 10);
 }

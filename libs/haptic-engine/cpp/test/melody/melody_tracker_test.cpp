@@ -133,6 +133,11 @@ TEST(MelodyTracker, DoesNotVoiceA30HzTone) {
   EXPECT_EQ(countVoicedFrames(trackMelody(createTone({.frequencyHz = 30, .duration = 3}))), 0);
 }
 
+TEST(MelodyTracker, DoesNotVoiceTheOvertonesOfASubBass) {
+  const Frames frames = trackMelody(createTone({.frequencyHz = 49, .harmonicCount = 4}));
+  EXPECT_EQ(countVoicedFrames(sliceFrames(frames, 0.05, 0.95)), 0);
+}
+
 TEST(MelodyTracker, FollowsAMelodyOverALouderBassLine) {
   Signal signal =
       createTone({.frequencyHz = 523, .duration = 2, .amplitude = 0.15, .harmonicCount = 4});
@@ -146,6 +151,14 @@ TEST(MelodyTracker, FollowsAMelodyOverALouderBassLine) {
     startTime += 0.5;
   }
   EXPECT_GT(getShareAtPitch(trackMelody(signal), 523), 0.97);
+}
+
+TEST(MelodyTracker, FollowsAPureToneOverALouderSawtoothBass) {
+  const Signal bassLine = concatenateSignals(
+      {createTone({.frequencyHz = 92.5, .amplitude = 0.3, .harmonicCount = 40}),
+       createTone({.frequencyHz = 58.3, .amplitude = 0.3, .harmonicCount = 40})});
+  const Signal melody = createTone({.frequencyHz = 440, .duration = 2, .amplitude = 0.2});
+  EXPECT_GT(getShareAtPitch(trackMelody(addSounds(bassLine, melody)), 440), 0.9);
 }
 
 TEST(MelodyTracker, VoicesANoteOfAHeldChord) {

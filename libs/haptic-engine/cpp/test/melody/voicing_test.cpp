@@ -10,7 +10,8 @@ namespace {
 // A point of a long, tonal contour of fixed pitch.
 LinePoint createPoint(float spectrumShare, float totalStrength = 1) {
   const float salience = spectrumShare * totalStrength;
-  return {.candidate = {.salience = salience,
+  return {.candidate = {.logPitch = 9,
+                        .salience = salience,
                         .amplitude = salience,
                         .tonality = 0.9f,
                         .spectrumShare = spectrumShare,
@@ -18,6 +19,13 @@ LinePoint createPoint(float spectrumShare, float totalStrength = 1) {
           .contour = {.frameCount = 25, .meanSalience = salience},
           .score = salience,
           .totalStrength = totalStrength};
+}
+
+// A weak point, a fifth below those of createPoint.
+LinePoint createAccompanimentPoint() {
+  LinePoint point = createPoint(0.4f, 0.5f);
+  point.candidate.logPitch -= 7.0f / 12;
+  return point;
 }
 
 // Returns the voiced share of `frameCount` frames of `point`, between 10 s of `context` each side.
@@ -37,11 +45,29 @@ TEST(Voicing, DoesNotVoiceAFrameWithoutCandidates) {
 }
 
 TEST(Voicing, DoesNotVoiceTheAccompanimentInAPauseOfTheMelody) {
-  EXPECT_EQ(getVoicedShare(createPoint(0.4f, 0.5f), 100, createPoint(0.7f)), 0);
+  EXPECT_EQ(getVoicedShare(createAccompanimentPoint(), 100, createPoint(0.7f)), 0);
 }
 
 TEST(Voicing, BridgesOneWeakFrame) {
-  EXPECT_EQ(getVoicedShare(createPoint(0.4f, 0.5f), 1, createPoint(0.7f)), 1);
+  EXPECT_EQ(getVoicedShare(createAccompanimentPoint(), 1, createPoint(0.7f)), 1);
+}
+
+TEST(Voicing, VoicesTheDecayOfANote) {
+  EXPECT_EQ(getVoicedShare(createPoint(0.3f), 100, createPoint(0.7f)), 1);
+}
+
+TEST(Voicing, DoesNotVoiceANoteThatHasFaded) {
+  EXPECT_EQ(getVoicedShare(createPoint(0.15f), 100, createPoint(0.7f)), 0);
+}
+
+TEST(Voicing, VoicesASoftWordOfALowVoiceThatHasAllThePower) {
+  LinePoint point = createPoint(0.15f);
+  point.candidate.logPitch = 6.5f;
+  point.contour.fluctuation = 0.4f;
+  point.totalPower = 1;
+  ASSERT_EQ(getVoicedShare(point, 40, createPoint(0.7f)), 0);
+  point.totalPower = point.candidate.amplitude * point.candidate.amplitude;
+  EXPECT_EQ(getVoicedShare(point, 40, createPoint(0.7f)), 1);
 }
 
 TEST(Voicing, VoicesAFluctuatingLineInADenseMix) {

@@ -13,6 +13,7 @@ struct Passage {
   SoundClass soundClass = SoundClass::music;
   float power = 0.04f;
   float contrast = 0.5f;
+  float kickShare = 0.3f;
   float pulseClarity = 0.3f;
 };
 
@@ -20,6 +21,7 @@ HapticAnalysis markPassage(const Passage& passage) {
   constexpr std::size_t kFrameCount = 450;
   FrameFeatures features;
   features.wideband.power.assign(kFrameCount, passage.power);
+  features.wideband.kickPower.assign(kFrameCount, passage.kickShare * passage.power);
   features.narrowband.contrast.assign(kFrameCount, passage.contrast);
   const Rhythm rhythm{.beatFrames = {0, 50, 100, 150, 200, 250, 300, 350, 400},
                       .pulseClarity = FrameSeries(kFrameCount, passage.pulseClarity)};
@@ -55,6 +57,10 @@ TEST(BeatMarkerTest, AddsNoBeatWithoutAClearPulse) {
 
 TEST(BeatMarkerTest, AddsNoBeatWithinANoteOfASoloLine) {
   EXPECT_EQ(getStrengthAt(markPassage({.contrast = 0.9f}), 1.5), 0);
+}
+
+TEST(BeatMarkerTest, AddsNoBeatWithinANoteOfASoloBass) {
+  EXPECT_EQ(getStrengthAt(markPassage({.kickShare = 0.95f}), 1.5), 0);
 }
 
 TEST(BeatMarkerTest, MarksNoBeatInSpeech) {

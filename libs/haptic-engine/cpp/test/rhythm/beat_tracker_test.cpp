@@ -32,6 +32,20 @@ TEST(BeatTrackerTest, PutsBeatsOnTheLongNotesOfASwungRhythm) {
   EXPECT_TRUE(hasBeatsAt(addSounds(louderUpbeats, createSnare(), beatTimes), beatTimes));
 }
 
+TEST(BeatTrackerTest, PutsBeatsOnChordChangesRatherThanOnLouderOffbeats) {
+  std::vector<Signal> eighthNotes{createSilence(0.3)};
+  for (const double rootHz : {262, 349, 294, 392, 330, 262}) {
+    for (const double amplitude : {0.15, 0.2, 0.15, 0.2}) {
+      eighthNotes.push_back(addSounds(createTone({rootHz, 0.2, amplitude, 2}),
+                                      createTone({1.5 * rootHz, 0.2, amplitude, 2})));
+      eighthNotes.push_back(createSilence(0.05));
+    }
+  }
+  const Signal recording = addSounds(concatenateSignals(eighthNotes), createNoise(6.3, 0.002));
+
+  EXPECT_TRUE(hasBeatsAt(recording, createRegularTimes(0.3, 0.5, 12)));
+}
+
 TEST(BeatTrackerTest, FollowsAnAccelerando) {
   std::vector<double> times{0.3};
   for (int index = 0; index < 30; ++index) {

@@ -80,13 +80,15 @@ Signal createSilence(double duration) {
 Signal createTone(const Tone& tone) {
   double phase = 0;
   const auto computeSample = [&](double time) {
-    const double cents = tone.vibratoCents * std::sin(kTwoPi * 5.5 * time);
+    const double modulation = std::sin(kTwoPi * 5.5 * time);
+    const double cents = tone.vibratoCents * modulation;
     phase += kTwoPi * tone.frequencyHz * std::exp2(cents / 1200) / tone.sampleRateHz;
     double sample = 0;
     for (int harmonic = 1; harmonic <= tone.harmonicCount; ++harmonic) {
       sample += std::sin(harmonic * phase) / harmonic;
     }
-    return tone.amplitude * sample * computeFadeGain(time, tone.duration, 0.005, 0.02);
+    return tone.amplitude * (1 + tone.tremoloDepth * modulation) * sample *
+           computeFadeGain(time, tone.duration, 0.005, 0.02);
   };
   return createSignal(tone.duration, computeSample, tone.sampleRateHz);
 }

@@ -18,6 +18,8 @@ struct Tone {
   int harmonicCount = 1;
   // Peak deviation of a 5.5 Hz vibrato.
   double vibratoCents = 0;
+  // Peak deviation of the amplitude, as a share of it, in phase with the vibrato.
+  double tremoloDepth = 0;
   int sampleRateHz = kSampleRateHz;
 };
 
