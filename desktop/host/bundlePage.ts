@@ -3,12 +3,12 @@ import {cp, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {bundleMediaWorker} from '../../libs/haptic-engine/web/browser/bundleMediaWorker';
 import {MEDIA_WORKER_PATH} from '../../libs/haptic-engine/web/browser/workerMessages';
+import {createTemporaryDirectory} from '../../scripts/createTemporaryDirectory';
 import {buildThemeCss} from './buildThemeCss';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/desktop-page');
 
-/** Maps a path in `OUTPUT_DIRECTORY` to its source. */
+/** Maps a path in the output directory to its source. */
 const COPIED_PATHS = {
   'index.html': 'desktop/page/index.html',
   fonts: 'assets/fonts',
@@ -17,29 +17,30 @@ const COPIED_PATHS = {
   sample: 'assets/sample',
 };
 
-/** Builds the page and resolves with its directory. */
+/** Builds the page and resolves with its directory, which no other running host shares. */
 export async function bundlePage(): Promise<string> {
+  const outputDirectory = createTemporaryDirectory();
   await build({
     entryPoints: [
       path.join(PROJECT_DIRECTORY, 'desktop/page/main.tsx'),
       path.join(PROJECT_DIRECTORY, 'desktop/page/main.css'),
     ],
-    outdir: OUTPUT_DIRECTORY,
+    outdir: outputDirectory,
     bundle: true,
     minify: true,
     target: 'es2022',
   });
-  await writeFile(path.join(OUTPUT_DIRECTORY, 'theme.css'), buildThemeCss());
+  await writeFile(path.join(outputDirectory, 'theme.css'), buildThemeCss());
   await writeFile(
-    path.join(OUTPUT_DIRECTORY, MEDIA_WORKER_PATH),
+    path.join(outputDirectory, MEDIA_WORKER_PATH),
     await bundleMediaWorker(),
   );
   for (const [outputPath, sourcePath] of Object.entries(COPIED_PATHS)) {
     await cp(
       path.resolve(PROJECT_DIRECTORY, sourcePath),
-      path.join(OUTPUT_DIRECTORY, outputPath),
+      path.join(outputDirectory, outputPath),
       {recursive: true},
     );
   }
-  return OUTPUT_DIRECTORY;
+  return outputDirectory;
 }

@@ -42,6 +42,11 @@ async function main(args: string[]): Promise<void> {
   printInstructions(host, networkAddresses);
 }
 
+// By default a signal ends the process without the `exit` event, which removes the built page.
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.on(signal, () => process.exit());
+}
+
 main(process.argv.slice(2)).catch(error => {
   console.error(error instanceof StartupError ? error.message : error);
   process.exitCode = 1;

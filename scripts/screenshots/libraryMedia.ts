@@ -1,11 +1,8 @@
 // Generates the media of the Library's scenes from the Sample. It requires ffmpeg.
 import {existsSync} from 'node:fs';
 import path from 'node:path';
-import {
-  createTemporaryDirectory,
-  PROJECT_DIRECTORY,
-  runFfmpeg,
-} from '../bench/audioTools';
+import {createTemporaryDirectory} from '../createTemporaryDirectory';
+import {PROJECT_DIRECTORY, runFfmpeg} from '../bench/audioTools';
 
 const SAMPLE_PATH = path.join(PROJECT_DIRECTORY, 'assets/sample/sample.m4a');
 const ENCRYPTION_KEY = '0'.repeat(32);
