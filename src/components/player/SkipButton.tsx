@@ -2,13 +2,12 @@ import type {ReactElement} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {AppText} from '@/components/ui/AppText';
-import {SpringPressable} from '@/components/ui/SpringPressable';
+import {RoundPressable} from '@/components/ui/RoundPressable';
 import {
   SKIP_INTERVAL_MS,
   type PlaybackController,
 } from '@/services/playback/PlaybackController';
 import {useTheme} from '@/theme/ThemeContext';
-import {radii, sizes} from '@/theme/tokens';
 
 const SKIP_SECONDS = SKIP_INTERVAL_MS / 1000;
 // Feather's circular arrows leave no room for a number.
@@ -31,12 +30,12 @@ export function SkipButton({
   const {colors} = useTheme();
   const isForward = direction === 'forward';
   return (
-    <SpringPressable
+    <RoundPressable
       aria-label={`Skip ${direction} ${SKIP_SECONDS} seconds`}
       onPress={() =>
         playback.seekBy(isForward ? SKIP_INTERVAL_MS : -SKIP_INTERVAL_MS)
       }
-      style={[styles.button, style]}>
+      style={style}>
       <Svg aria-hidden width={32} height={32}>
         <Path
           d={ARROW_PATHS[direction]}
@@ -50,17 +49,10 @@ export function SkipButton({
       <AppText weight="bold" allowFontScaling={false} style={styles.seconds}>
         {SKIP_SECONDS}
       </AppText>
-    </SpringPressable>
+    </RoundPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
   seconds: {position: 'absolute', fontSize: 10, lineHeight: 14},
 });

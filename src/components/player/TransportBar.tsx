@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Icon} from '@/components/ui/Icon';
 import {IconButton} from '@/components/ui/IconButton';
-import {SpringPressable} from '@/components/ui/SpringPressable';
+import {RoundPressable} from '@/components/ui/RoundPressable';
 import type {PlaybackController} from '@/services/playback/PlaybackController';
 import {useTheme} from '@/theme/ThemeContext';
-import {radii, sizes, spacing} from '@/theme/tokens';
+import {spacing} from '@/theme/tokens';
 import {PlayButton} from './PlayButton';
 import {SkipButton} from './SkipButton';
 
@@ -32,21 +32,18 @@ export function TransportBar({
       <SkipButton playback={playback} direction="back" />
       <PlayButton playback={playback} size={playButtonSize} />
       <SkipButton playback={playback} direction="forward" />
-      <SpringPressable
+      <RoundPressable
         role="switch"
         aria-label="Repeat"
         aria-checked={isRepeating}
         onPress={() => playback.setRepeating(!isRepeating)}
-        style={[
-          styles.repeat,
-          isRepeating && {backgroundColor: colors.strongFill},
-        ]}>
+        style={isRepeating && {backgroundColor: colors.strongFill}}>
         <Icon
           name="repeat"
           size={20}
           color={isRepeating ? 'text' : 'secondaryText'}
         />
-      </SpringPressable>
+      </RoundPressable>
     </View>
   );
 }
@@ -58,12 +55,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginHorizontal: -spacing.xs,
     marginTop: spacing.xs,
-  },
-  repeat: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
   },
 });

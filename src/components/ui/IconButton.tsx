@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import type {ColorName} from '@/theme/palettes';
-import {radii, sizes} from '@/theme/tokens';
 import {Icon, type GlyphName} from './Icon';
-import {SpringPressable} from './SpringPressable';
+import {RoundPressable} from './RoundPressable';
 
 interface IconButtonProps {
   icon: GlyphName;
@@ -25,22 +24,12 @@ export function IconButton({
   style,
 }: IconButtonProps): ReactElement {
   return (
-    <SpringPressable
+    <RoundPressable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, style]}>
+      style={style}>
       <Icon name={icon} size={iconSize} color={color} />
-    </SpringPressable>
+    </RoundPressable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-});

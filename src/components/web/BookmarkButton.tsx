@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {SpringPressable} from '@/components/ui/SpringPressable';
+import {RoundPressable} from '@/components/ui/RoundPressable';
 import {useBookmarks} from '@/hooks/web/useBookmarks';
 import {canBookmarkUrl} from '@/store/bookmarkStore';
 import {useTheme} from '@/theme/ThemeContext';
-import {sizes} from '@/theme/tokens';
 import {useBookmarkMenu} from './useBookmarkMenu';
 
 // The icon font has no filled variant of its bookmark.
@@ -37,11 +36,10 @@ export function BookmarkButton({
 
   return (
     <>
-      <SpringPressable
+      <RoundPressable
         aria-label={bookmark ? 'Edit bookmark' : 'Add bookmark'}
         disabled={!canBookmarkUrl(pageUrl)}
-        onPress={handlePress}
-        style={styles.button}>
+        onPress={handlePress}>
         <Svg aria-hidden width={22} height={22} viewBox="0 0 24 24">
           <Path
             d={BOOKMARK_PATH}
@@ -51,17 +49,8 @@ export function BookmarkButton({
             strokeLinejoin="round"
           />
         </Svg>
-      </SpringPressable>
+      </RoundPressable>
       {menu}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
